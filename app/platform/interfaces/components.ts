@@ -1,0 +1,31 @@
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Coordinates } from './location';
+
+/** Every date is a `YYYY-MM-DD` string. */
+export interface DateControlProps {
+  'aria-label': string;
+  value: string | null;
+  onChange: (value: string) => void;
+  minimumDate?: string;
+  maximumDate?: string;
+}
+
+export interface MapPin {
+  id: string;
+  coordinates: Coordinates;
+  /** The accessible name. */
+  label: string;
+  icon: MaterialDesignIconsIconName;
+  color: string;
+}
+
+/** The camera fits origin and the first pins, so pass the nearest first. */
+export interface MapViewProps {
+  origin?: Coordinates;
+  pins: MapPin[];
+  selectedPinId?: string | null;
+  onPinPress?: (pinId: string) => void;
+  style?: StyleProp<ViewStyle>;
+}

@@ -1,0 +1,16 @@
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+/** `disabled` means that location is switched off for the whole device. */
+export type LocationFailure = 'denied' | 'blocked' | 'disabled' | 'timeout';
+
+export type LocationResult =
+  | { status: 'located'; coordinates: Coordinates }
+  | { status: LocationFailure };
+
+export interface LocationService {
+  /** Requests the location permission first. */
+  getCurrentPosition(): Promise<LocationResult>;
+}

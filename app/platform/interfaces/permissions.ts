@@ -1,0 +1,17 @@
+export type PermissionName =
+  | 'camera'
+  | 'photoLibrary'
+  | 'location'
+  | 'notifications';
+
+/**
+ * A `denied` permission can be requested, and is also the status before the
+ * first request. A `blocked` one can only be granted in the system settings.
+ */
+export type PermissionStatus = 'granted' | 'denied' | 'blocked';
+
+export interface PermissionService {
+  check(name: PermissionName): Promise<PermissionStatus>;
+  request(name: PermissionName): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}

@@ -1,0 +1,71 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** Carried from Find repair to Compose request, where it prefills the form. */
+export interface RequestContext {
+  itemId?: string;
+  /** The thread whose request "Ask another shop" reuses. */
+  sourceThreadId?: string;
+}
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  SignIn: undefined;
+  VerifyCode: { email: string };
+  RoleChoice: undefined;
+  InviteCode: { displayName?: string } | undefined;
+
+  Inventory: undefined;
+  ItemDetail: { itemId: string };
+  /** `newItemId` lets the caller find the item that the form creates. */
+  ItemForm: { itemId?: string; newItemId?: string } | undefined;
+  WarrantyForm: { itemId: string; warrantyId?: string };
+  RepairForm: {
+    itemId: string;
+    repairId?: string;
+    business?: { id: string; name: string };
+  };
+  PhotoViewer: { photoIds: string[]; initialIndex: number };
+  SyncStatus: undefined;
+
+  FindRepair: RequestContext | undefined;
+  SearchOptions: undefined;
+  BusinessProfile: RequestContext & { businessId: string; distanceKm?: number };
+  Listing: undefined;
+  ListingForm: undefined;
+
+  ComposeRequest: RequestContext & { businessId: string };
+  ItemPicker: { selectedItemId?: string } | undefined;
+  Messages: undefined;
+  Thread: { threadId: string };
+  ThreadSharing: { threadId: string };
+  ThreadReport: { threadId: string };
+
+  Settings: undefined;
+  About: undefined;
+  ProfileForm: undefined;
+  EmailChange: undefined;
+  Import: undefined;
+  Export: undefined;
+  DeleteAccount: undefined;
+};
+
+type TabStackParams = NavigatorScreenParams<StackParamList> | undefined;
+
+export type TabParamList = {
+  InventoryTab: TabStackParams;
+  FindRepairTab: TabStackParams;
+  MessagesTab: TabStackParams;
+  ListingTab: TabStackParams;
+  SettingsTab: TabStackParams;
+};
+
+export type ScreenProps<RouteName extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, RouteName>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,15 @@
+import '@shopify/flash-list/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+
+import '@app/i18n';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 10_000 });

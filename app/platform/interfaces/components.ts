@@ -3,13 +3,13 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Coordinates } from './location';
 
-/** Every date is a `YYYY-MM-DD` string. */
 export interface DateControlProps {
-  'aria-label': string;
-  value: string | null;
+  /** The accessible name. */
+  label: string;
+  /** A `YYYY-MM-DD` string. */
+  value: string;
   onChange: (value: string) => void;
-  minimumDate?: string;
-  maximumDate?: string;
+  isInvalid?: boolean;
 }
 
 export interface MapPin {

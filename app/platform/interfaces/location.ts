@@ -7,8 +7,7 @@ export interface Coordinates {
 export type LocationFailure = 'denied' | 'blocked' | 'disabled' | 'timeout';
 
 export type LocationResult =
-  | { status: 'located'; coordinates: Coordinates }
-  | { status: LocationFailure };
+  { status: 'located'; coordinates: Coordinates } | { status: LocationFailure };
 
 export interface LocationService {
   /** Requests the location permission first. */

@@ -1,8 +1,5 @@
 export type PermissionName =
-  | 'camera'
-  | 'photoLibrary'
-  | 'location'
-  | 'notifications';
+  'camera' | 'photoLibrary' | 'location' | 'notifications';
 
 /**
  * A `denied` permission can be requested, and is also the status before the

@@ -14,7 +14,8 @@ export interface AppStateService {
 
 export interface Transport {
   fetch: typeof fetch;
-  WebSocket: typeof WebSocket;
+  /** Loosely typed because React Native, browsers and `ws` each declare their own. */
+  WebSocket: new (url: string) => object;
 }
 
 export interface LocaleService {

@@ -7,19 +7,19 @@ export interface BlobStore {
   getUri(path: FilePath): string;
 }
 
+export function readBlob(store: BlobStore, path: FilePath): Blob {
+  const blob = store.blobs.get(path);
+  if (blob === undefined) {
+    throw new Error(`ENOENT: no such file: ${path}`);
+  }
+  return blob;
+}
+
 /** Implements FileService on a flat store in which directories are prefixes. */
 export function createBlobFileService(
   store: BlobStore,
   transport: Transport,
 ): FileService {
-  function readBlob(path: FilePath): Blob {
-    const blob = store.blobs.get(path);
-    if (blob === undefined) {
-      throw new Error(`ENOENT: no such file: ${path}`);
-    }
-    return blob;
-  }
-
   function findPaths(rootPath: FilePath): FilePath[] {
     return [...store.blobs.keys()].filter(
       path => path === rootPath || path.startsWith(`${rootPath}/`),
@@ -36,11 +36,11 @@ export function createBlobFileService(
       return [...new Set(names)];
     },
     async move(source, destination) {
-      await store.write(destination, readBlob(source));
+      await store.write(destination, readBlob(store, source));
       await store.delete(source);
     },
     copy: async (source, destination) =>
-      store.write(destination, readBlob(source)),
+      store.write(destination, readBlob(store, source)),
     async remove(rootPath) {
       await Promise.all(findPaths(rootPath).map(path => store.delete(path)));
     },
@@ -52,7 +52,11 @@ export function createBlobFileService(
       return { status: response.status };
     },
     async appendToForm(form, field, { path, name, mimeType }) {
-      form.append(field, new Blob([readBlob(path)], { type: mimeType }), name);
+      form.append(
+        field,
+        new Blob([readBlob(store, path)], { type: mimeType }),
+        name,
+      );
     },
   };
 }

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  applyOpacity,
+  opacities,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from '@app/theme';
+import type { StatusColor } from '@app/ui/Badge/Badge';
+import type { Action } from '@app/ui/Button/Button';
+import { useAnnouncement } from '@app/ui/hooks/useAnnouncement';
+import { Icon, type IconName } from '@app/ui/Icon/Icon';
+import { Spinner } from '@app/ui/Spinner/Spinner';
+import { Text } from '@app/ui/Text/Text';
+import { Touchable } from '@app/ui/Touchable/Touchable';
+
+interface BannerProps {
+  icon: IconName;
+  message: string;
+  color?: StatusColor;
+  action?: Omit<Action, 'icon'>;
+}
+
+export function Banner({
+  icon,
+  message,
+  color = 'secondaryText',
+  action,
+}: BannerProps) {
+  const { colors } = useTheme();
+  const backgroundColor = applyOpacity(colors[color], opacities.tileTint);
+  useAnnouncement(message);
+
+  return (
+    <View style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon} color={color} size={18} />
+      <Text role="alert" variant="footnote" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          aria-label={action.label}
+          aria-busy={action.isBusy}
+          disabled={action.isBusy}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
+          {action.isBusy ? (
+            <Spinner />
+          ) : (
+            <Text variant="label" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          )}
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});

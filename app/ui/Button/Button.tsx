@@ -1,0 +1,97 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { opacities, radii, sizes, spacing, useTheme } from '@app/theme';
+import { Icon, type IconName } from '@app/ui/Icon/Icon';
+import { Spinner } from '@app/ui/Spinner/Spinner';
+import { Text } from '@app/ui/Text/Text';
+import { Touchable } from '@app/ui/Touchable/Touchable';
+
+/** What a component needs to render a button in a style of its choice. */
+export interface Action {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  /** Shows progress and ignores presses. */
+  isBusy?: boolean;
+}
+
+interface ButtonProps extends Action {
+  variant?: 'filled' | 'tinted' | 'plain';
+  size?: 'large' | 'small';
+  trailingIcon?: IconName;
+  isDisabled?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  variant = 'filled',
+  size = 'large',
+  isBusy = false,
+  isDisabled = false,
+  'aria-label': ariaLabel = label,
+  style,
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const color = variant === 'filled' ? 'onAccent' : 'accent';
+  const backgroundColor = {
+    filled: colors.accentFill,
+    tinted: colors.accentTint,
+    plain: undefined,
+  }[variant];
+  const iconSize = size === 'large' ? 20 : 16;
+
+  return (
+    <Touchable
+      aria-label={ariaLabel}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      style={[styles.target, isDisabled && styles.disabled, style]}
+    >
+      <View style={[styles.button, styles[size], { backgroundColor }]}>
+        {isBusy && <Spinner color={color} />}
+        {icon && !isBusy && <Icon name={icon} color={color} size={iconSize} />}
+        <Text
+          variant={size === 'large' ? 'headline' : 'control'}
+          color={color}
+          isCentered
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {trailingIcon && (
+          <Icon name={trailingIcon} color={color} size={iconSize} />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
+  large: {
+    minHeight: sizes.button,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+  },
+  small: {
+    minHeight: sizes.chip,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.tile,
+  },
+  label: { flexShrink: 1 },
+  disabled: { opacity: opacities.disabled },
+});

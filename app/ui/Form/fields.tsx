@@ -1,0 +1,94 @@
+import {
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+
+import { ChoiceRow } from '@app/ui/Row/ChoiceRow';
+import { DateRow, type DateRowProps } from '@app/ui/Row/DateRow';
+import { SegmentedRow } from '@app/ui/Row/SegmentedRow';
+import { SwitchRow, type SwitchRowProps } from '@app/ui/Row/SwitchRow';
+import { TextFieldRow, type TextFieldRowProps } from '@app/ui/Row/TextFieldRow';
+import type { ChoiceProps } from '@app/ui/SegmentedControl/SegmentedControl';
+
+/** A row's props, with the value and its handler replaced by a form field. */
+type FieldProps<RowProps, Values extends FieldValues, Output> = Omit<
+  RowProps,
+  'value' | 'onChange'
+> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+};
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rowProps
+}: FieldProps<TextFieldRowProps, Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+
+  return (
+    <TextFieldRow
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      isInvalid={fieldState.invalid}
+      {...rowProps}
+    />
+  );
+}
+
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rowProps
+}: FieldProps<DateRowProps, Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+
+  return (
+    <DateRow
+      value={field.value}
+      onChange={field.onChange}
+      isInvalid={fieldState.invalid}
+      {...rowProps}
+    />
+  );
+}
+
+export function SwitchField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rowProps
+}: FieldProps<SwitchRowProps, Values, Output>) {
+  const { field } = useController({ control, name });
+
+  return (
+    <SwitchRow value={field.value} onChange={field.onChange} {...rowProps} />
+  );
+}
+
+export function ChoiceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rowProps
+}: FieldProps<ChoiceProps<string>, Values, Output>) {
+  const { field } = useController({ control, name });
+
+  return (
+    <ChoiceRow value={field.value} onChange={field.onChange} {...rowProps} />
+  );
+}
+
+export function SegmentedField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rowProps
+}: FieldProps<ChoiceProps<string>, Values, Output>) {
+  const { field } = useController({ control, name });
+
+  return (
+    <SegmentedRow value={field.value} onChange={field.onChange} {...rowProps} />
+  );
+}

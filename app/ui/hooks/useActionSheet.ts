@@ -1,0 +1,56 @@
+import { Keyboard } from 'react-native';
+import { useActionSheet as useExpoActionSheet } from '@expo/react-native-action-sheet';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing, typography, useTheme } from '@app/theme';
+
+export interface SheetAction {
+  label: string;
+  onPress: () => void;
+  isDestructive?: boolean;
+}
+
+interface ActionSheetOptions {
+  title?: string;
+  message?: string;
+  actions: readonly SheetAction[];
+}
+
+/** Returns a function that shows `actions`, followed by Cancel. */
+export function useActionSheet(): (options: ActionSheetOptions) => void {
+  const { t } = useTranslation('common');
+  const { showActionSheetWithOptions } = useExpoActionSheet();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return ({ title, message, actions }) => {
+    Keyboard.dismiss();
+    showActionSheetWithOptions(
+      {
+        title,
+        message,
+        options: [...actions.map(action => action.label), t('cancel')],
+        cancelButtonIndex: actions.length,
+        destructiveButtonIndex: actions.flatMap((action, index) =>
+          action.isDestructive ? index : [],
+        ),
+        // iOS shows the system sheet and ignores the options below.
+        useModal: true,
+        destructiveColor: colors.error,
+        textStyle: { ...typography.body, color: colors.text },
+        titleTextStyle: { ...typography.control, color: colors.secondaryText },
+        messageTextStyle: { color: colors.secondaryText },
+        containerStyle: {
+          paddingTop: title ? 0 : spacing.sm,
+          paddingBottom: insets.bottom + spacing.sm,
+          paddingHorizontal: spacing.xs,
+          borderTopLeftRadius: radii.card,
+          borderTopRightRadius: radii.card,
+          backgroundColor: colors.card,
+        },
+      },
+      (selectedIndex = actions.length) => actions[selectedIndex]?.onPress(),
+    );
+  };
+}

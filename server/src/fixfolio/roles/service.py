@@ -1,0 +1,51 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fixfolio.accounts.codes import WRONG_CODE_LIMIT
+from fixfolio.accounts.models import Role, User
+from fixfolio.accounts.service import lock_user
+from fixfolio.accounts.sessions import close_user_sockets, require_active_account
+from fixfolio.businesses.invites import redeem_invite
+from fixfolio.core.errors import ApiError
+from fixfolio.core.rate_limits import limit_failed_attempts
+from fixfolio.inventory.service import has_items
+from fixfolio.messaging.account_data import has_threads
+from fixfolio.roles.schemas import RoleChoice
+
+
+class AlreadyStaffError(ApiError):
+    status_code = 409
+    code = "already_staff"
+
+    def __init__(self, user: User) -> None:
+        super().__init__(f"account is already staff of business {user.business_id}")
+
+
+class AccountNotEmptyError(ApiError):
+    status_code = 409
+    code = "account_not_empty"
+
+
+async def set_role(db: AsyncSession, user: User, choice: RoleChoice) -> None:
+    await lock_user(db, user)
+    require_active_account(user)
+    previous_role = user.role
+
+    if choice.role == Role.BUSINESS:
+        await _join_business(db, user, choice.invite_code or "")
+    elif previous_role == Role.BUSINESS:
+        raise AlreadyStaffError(user)
+
+    user.role = choice.role
+    if user.role != previous_role:
+        await close_user_sockets(db, user.id)
+
+
+async def _join_business(db: AsyncSession, user: User, invite_code: str) -> None:
+    if await has_items(db, user.id) or await has_threads(db, user.id):
+        raise AccountNotEmptyError("an account with items or threads cannot join a business")
+
+    async with limit_failed_attempts(db, WRONG_CODE_LIMIT, user.id):
+        business_id = await redeem_invite(db, user, invite_code)
+    if user.business_id not in (None, business_id):
+        raise AlreadyStaffError(user)
+    user.business_id = business_id

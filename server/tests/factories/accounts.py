@@ -1,0 +1,34 @@
+from dataclasses import dataclass
+from uuid import uuid4
+
+from httpx import AsyncClient
+
+from fixfolio.accounts.models import Role, User
+
+
+@dataclass(frozen=True)
+class Account:
+    """A signed-in user, with a client that sends its bearer token."""
+
+    user: User
+    token: str
+    client: AsyncClient
+
+    @property
+    def id(self):
+        return self.user.id
+
+    @property
+    def headers(self):
+        return build_auth_headers(self.token)
+
+
+def build_auth_headers(token):
+    return {"Authorization": f"Bearer {token}"}
+
+
+async def create_user(db, **overrides):
+    user = User(**{"email": f"{uuid4().hex}@example.com", "role": Role.OWNER, **overrides})
+    db.add(user)
+    await db.commit()
+    return user

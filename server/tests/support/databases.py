@@ -1,0 +1,30 @@
+import asyncio
+import os
+from contextlib import contextmanager
+from urllib.parse import urlsplit
+from uuid import uuid4
+
+import asyncpg
+
+SERVER_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
+
+
+@contextmanager
+def create_temporary_database():
+    """Create an empty, uniquely named database on the DATABASE_URL server and yield its URL."""
+    name = f"fixfolio_test_{uuid4().hex}"
+    server = urlsplit(SERVER_URL)
+    asyncio.run(_execute_on_server(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"))
+    try:
+        asyncio.run(_execute_on_server(f"ALTER DATABASE {name} SET synchronous_commit = off"))
+        yield f"{server.scheme}://{server.netloc}/{name}?{server.query}".removesuffix("?")
+    finally:
+        asyncio.run(_execute_on_server(f"DROP DATABASE {name} WITH (FORCE)"))
+
+
+async def _execute_on_server(statement):
+    connection = await asyncpg.connect(SERVER_URL)
+    try:
+        await connection.execute(statement)
+    finally:
+        await connection.close()

@@ -1,0 +1,50 @@
+import re
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fixfolio.businesses.errors import PostcodeNotFoundError
+from fixfolio.businesses.geometry import Position
+from fixfolio.businesses.models import Postcode
+
+_OUTWARD_CODE = r"[A-Z]{1,2}[0-9][A-Z0-9]?"
+_SECTOR = re.compile(rf"{_OUTWARD_CODE} [0-9]")
+_COMPACT_POSTCODE = re.compile(rf"({_OUTWARD_CODE})([0-9][A-Z]{{2}})?")
+# Sorts after every character of a postcode.
+_MAX_CHARACTER = "~"
+
+
+def normalize_postcode(text: str) -> str | None:
+    """Return `text` as "EC1A 1BB", "EC1A 1" or "EC1A", or None if it has none of these forms."""
+    parts = text.upper().split()
+    # The space is significant here: "LS1 4" is a sector of LS1, and LS14 is another district.
+    if _SECTOR.fullmatch(sector := " ".join(parts)):
+        return sector
+    match = _COMPACT_POSTCODE.fullmatch("".join(parts))
+    return " ".join(filter(None, match.groups())) if match else None
+
+
+async def resolve_postcode(db: AsyncSession, text: str) -> tuple[str, Position]:
+    """Return the normalized postcode and its position, or that of its sector or outward code."""
+    postcode = normalize_postcode(text)
+    if postcode is None:
+        raise PostcodeNotFoundError(f"postcode must be a UK postcode, got {text!r}")
+    for first_prefix, last_prefix in _list_prefix_ranges(postcode):
+        result = await db.execute(
+            select(func.avg(Postcode.lat), func.avg(Postcode.lng)).where(
+                Postcode.code.between(first_prefix, last_prefix + _MAX_CHARACTER)
+            )
+        )
+        lat, lng = result.one()
+        if lat is not None:
+            return postcode, Position(lat, lng)
+    raise PostcodeNotFoundError(f"postcode {postcode!r} is not in the postcode table")
+
+
+def _list_prefix_ranges(postcode: str) -> list[tuple[str, str]]:
+    """Return the ranges of postcode prefixes to look up, most precise first."""
+    outward_code, _, inward_code = postcode.partition(" ")
+    prefixes = dict.fromkeys(f"{outward_code} {inward_code[:length]}" for length in (3, 1, 0))
+    ranges = [(prefix, prefix) for prefix in prefixes]
+    # Central London's districts, such as SW1, exist only as lettered parts: SW1A, SW1E and so on.
+    return [*ranges, (f"{outward_code}A ", f"{outward_code}Z ")]

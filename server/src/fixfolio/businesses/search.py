@@ -1,0 +1,94 @@
+from typing import Any
+from uuid import UUID
+
+from pydantic import BaseModel, FiniteFloat
+from sqlalchemy import Double, Select, any_, func, literal, select, tuple_
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fixfolio.businesses import geometry
+from fixfolio.businesses.geometry import Position
+from fixfolio.businesses.models import Business
+from fixfolio.businesses.postcodes import resolve_postcode
+from fixfolio.businesses.schemas import (
+    BusinessList,
+    BusinessPage,
+    BusinessResponse,
+    BusinessSearch,
+    Coordinates,
+    NearbyBusiness,
+)
+from fixfolio.core.pagination import decode_cursor, encode_cursor
+
+PAGE_SIZE = 25
+MAX_NAME_MATCH_COUNT = 20
+
+_RESPONSE_COLUMNS = [getattr(Business, name).label(name) for name in BusinessResponse.model_fields]
+
+
+class SearchCursor(BaseModel):
+    chord: FiniteFloat
+    id: UUID
+
+
+_FIRST_PAGE_CURSOR = SearchCursor(chord=-1, id=UUID(int=0))
+
+
+async def search_nearby_businesses(db: AsyncSession, search: BusinessSearch) -> BusinessPage:
+    postcode, origin = await _resolve_origin(db, search)
+    cursor = decode_cursor(search.cursor, SearchCursor) if search.cursor else _FIRST_PAGE_CURSOR
+    result = await db.execute(_select_nearest(search, origin, cursor))
+    rows = result.mappings().all()
+    page_rows = rows[:PAGE_SIZE]
+    return BusinessPage(
+        origin=Coordinates(lat=origin.lat, lng=origin.lng),
+        postcode=postcode,
+        businesses=[
+            NearbyBusiness(**row, distance_km=geometry.convert_chord_to_km(row["chord"]))
+            for row in page_rows
+        ],
+        next_cursor=encode_cursor(SearchCursor(**page_rows[-1])) if len(rows) > PAGE_SIZE else None,
+    )
+
+
+async def search_businesses_by_name(db: AsyncSession, name: str) -> BusinessList:
+    businesses = await db.scalars(
+        select(Business)
+        .where(Business.active, Business.name.icontains(name, autoescape=True))
+        .order_by(func.similarity(Business.name, name).desc(), Business.name, Business.id)
+        .limit(MAX_NAME_MATCH_COUNT)
+    )
+    return BusinessList.model_validate({"businesses": businesses.all()})
+
+
+async def _resolve_origin(db: AsyncSession, search: BusinessSearch) -> tuple[str | None, Position]:
+    if search.lat is not None and search.lng is not None:
+        return None, Position(search.lat, search.lng)
+    return await resolve_postcode(db, search.postcode or "")
+
+
+def _select_nearest(
+    search: BusinessSearch, origin: Position, cursor: SearchCursor
+) -> Select[*tuple[Any, ...]]:
+    origin_vector = func.cube(literal(geometry.compute_unit_vector(origin), ARRAY(Double)))
+    max_chord = geometry.convert_km_to_chord(search.radius)
+    chord = Business.unit_vector.op("<->", return_type=Double)(origin_vector)
+    conditions = [
+        Business.active,
+        literal(search.category.value, literal_execute=True) == any_(Business.categories),
+        Business.unit_vector.bool_op("<@")(func.cube_enlarge(origin_vector, max_chord, 3)),
+        chord <= max_chord,
+        tuple_(chord, Business.id) > (cursor.chord, cursor.id),
+    ]
+    if not search.include_chains:
+        conditions.append(Business.is_independent)
+    if search.accepts_messages:
+        conditions.append(Business.accepts_messages)
+    nearest = (
+        select(*_RESPONSE_COLUMNS, chord.label("chord"))
+        .where(*conditions)
+        .order_by(chord)
+        .fetch(PAGE_SIZE + 1, with_ties=True)
+        .subquery()
+    )
+    return select(nearest).order_by(nearest.c.chord, nearest.c.id).limit(PAGE_SIZE + 1)

@@ -1,0 +1,115 @@
+from collections.abc import Mapping
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists, or_, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fixfolio.accounts.models import User
+from fixfolio.businesses.service import get_business
+from fixfolio.core.rate_limits import RateLimit, consume_rate_limit
+from fixfolio.messaging.errors import (
+    BusinessNotAcceptingMessagesError,
+    PhoneRequiredError,
+    ThreadBlockedError,
+)
+from fixfolio.messaging.events import ThreadUpdatedEvent
+from fixfolio.messaging.models import Thread
+from fixfolio.messaging.notifications import notify_parties
+from fixfolio.messaging.participants import Participant
+from fixfolio.messaging.queries import load_thread
+from fixfolio.messaging.schemas import ThreadCreate, ThreadUpdate
+
+NEW_THREAD_LIMIT = RateLimit("new threads", 30, timedelta(days=1))
+
+
+async def create_thread(
+    db: AsyncSession, owner: User, thread_id: UUID, request: ThreadCreate
+) -> None:
+    """Store a thread, unless `thread_id` already exists."""
+    if await db.scalar(select(exists().where(Thread.id == thread_id))):
+        return
+    await _require_reachable_business(db, owner, request.business_id)
+
+    snapshot = request.item_snapshot.model_dump(
+        mode="json", exclude=None if request.include_serial else {"serial_number"}
+    )
+    inserted_id = await db.scalar(
+        insert(Thread)
+        .values(
+            id=thread_id,
+            owner_id=owner.id,
+            business_id=request.business_id,
+            item_id=request.item_id,
+            item_snapshot=snapshot,
+            **_get_shared_contacts(owner, request),
+        )
+        .on_conflict_do_nothing()
+        .returning(Thread.id)
+    )
+    if inserted_id is not None:
+        await consume_rate_limit(db, NEW_THREAD_LIMIT, owner.id)
+
+
+async def update_shared_contacts(
+    db: AsyncSession, owner: User, thread_id: UUID, request: ThreadUpdate
+) -> None:
+    if contacts := _get_shared_contacts(owner, request):
+        is_own_thread = and_(Thread.id == thread_id, Thread.owner_id == owner.id)
+        await update_threads(db, is_own_thread, contacts)
+
+
+async def set_blocked(
+    db: AsyncSession, participant: Participant, thread_id: UUID, *, is_blocked: bool
+) -> None:
+    """Block or unblock the other party in every thread of the pair, so that none evades it."""
+    thread = await load_thread(db, participant, thread_id)
+    await update_threads(
+        db,
+        _is_between(thread.owner_id, thread.business_id),
+        {participant.side.is_blocking.key: is_blocked},
+    )
+
+
+async def update_threads(
+    db: AsyncSession, condition: ColumnElement[bool], values: Mapping[str, object]
+) -> None:
+    """Set `values` on the threads that match `condition`, and send `thread.updated` for each."""
+    # Locking in id order prevents a deadlock between two overlapping updates.
+    thread_ids = select(Thread.id).where(condition).order_by(Thread.id).with_for_update()
+    threads = await db.scalars(
+        update(Thread).where(Thread.id.in_(thread_ids)).values(**values).returning(Thread)
+    )
+    for thread in threads.all():
+        await notify_parties(db, thread, ThreadUpdatedEvent(thread_id=thread.id))
+
+
+async def _require_reachable_business(db: AsyncSession, owner: User, business_id: UUID) -> None:
+    business = await get_business(db, business_id)
+    if not business.accepts_messages:
+        raise BusinessNotAcceptingMessagesError(f"business {business_id} accepts no new threads")
+    has_blocked_thread = exists().where(
+        _is_between(owner.id, business_id),
+        or_(Thread.is_blocked_by_owner, Thread.is_blocked_by_business),
+    )
+    if await db.scalar(select(has_blocked_thread)):
+        raise ThreadBlockedError(f"messages to business {business_id} are blocked")
+
+
+def _is_between(owner_id: UUID, business_id: UUID) -> ColumnElement[bool]:
+    return and_(Thread.owner_id == owner_id, Thread.business_id == business_id)
+
+
+def _get_shared_contacts(
+    owner: User, request: ThreadCreate | ThreadUpdate
+) -> dict[str, str | None]:
+    """Copy from the profile, so that a later change to it is not shared without consent."""
+    if request.share_phone and owner.phone is None:
+        raise PhoneRequiredError("sharePhone is true, but the account has no phone")
+    contacts = {}
+    if request.share_phone is not None:
+        contacts["shared_phone"] = owner.phone if request.share_phone else None
+    if request.share_email is not None:
+        contacts["shared_email"] = owner.email if request.share_email else None
+    return contacts

@@ -1,0 +1,65 @@
+from uuid import uuid4
+
+from fixfolio.messaging import threads
+from fixfolio.messaging.events import MessageSendEvent
+from fixfolio.messaging.messages import mark_thread_read, send_message
+from fixfolio.messaging.participants import Participant
+from fixfolio.messaging.schemas import ThreadCreate
+from tests.support.sockets import build_send_frame
+
+
+def build_item_snapshot(**overrides):
+    return {
+        "name": "Road bike",
+        "category": "bike",
+        "brand": "Ribble",
+        "modelNumber": "Endurance AL",
+        "serialNumber": "SN-48151623",
+        "purchaseDate": "2024-03-01",
+        "warrantyStatus": "none",
+        "issue": "Gears slip under load",
+        **overrides,
+    }
+
+
+def build_thread_request(business_id, **overrides):
+    return {
+        "businessId": str(business_id),
+        "itemId": str(uuid4()),
+        "itemSnapshot": build_item_snapshot(),
+        "includeSerial": False,
+        "sharePhone": False,
+        "shareEmail": False,
+        **overrides,
+    }
+
+
+async def create_empty_thread(db, owner, business_id, **overrides):
+    thread_id = uuid4()
+    request = ThreadCreate.model_validate(build_thread_request(business_id, **overrides))
+    await threads.create_thread(db, owner, thread_id, request)
+    await db.commit()
+    return thread_id
+
+
+async def create_thread(db, owner, business_id, **overrides):
+    """Create a thread with the owner's first message, and return its id."""
+    thread_id = await create_empty_thread(db, owner, business_id, **overrides)
+    await create_message(db, owner, thread_id)
+    return thread_id
+
+
+async def create_message(db, sender, thread_id, photo_ids=(), **overrides):
+    event = MessageSendEvent(**build_send_frame(thread_id, photoIds=photo_ids, **overrides))
+    message = await send_message(db, Participant.from_user(sender), event)
+    await db.commit()
+    return message
+
+
+async def create_messages(db, sender, thread_id, message_count):
+    return [await create_message(db, sender, thread_id) for _ in range(message_count)]
+
+
+async def mark_read(db, reader, thread_id, sequence):
+    await mark_thread_read(db, Participant.from_user(reader), thread_id, sequence)
+    await db.commit()

@@ -1,0 +1,56 @@
+from dataclasses import dataclass
+from io import BytesIO
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from fixfolio.photos.errors import PhotoNotJpegError, PhotoTooLargeError
+from fixfolio.photos.schemas import MAX_PHOTO_EDGE, PhotoSize
+
+THUMBNAIL_EDGE = 480
+JPEG_QUALITY = 85
+
+
+@dataclass(frozen=True)
+class ProcessedPhoto:
+    width: int
+    height: int
+    contents: dict[PhotoSize, bytes]
+
+    @property
+    def byte_count(self) -> int:
+        return sum(map(len, self.contents.values()))
+
+
+def process_photo(file: BinaryIO) -> ProcessedPhoto:
+    """Encode the JPEG in `file` again, upright and without metadata, in each `PhotoSize`."""
+    image = _decode_jpeg(file)
+    width, height = image.size
+    full_content = _encode_jpeg(image)
+    image.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE))
+    contents = {PhotoSize.FULL: full_content, PhotoSize.THUMBNAIL: _encode_jpeg(image)}
+    return ProcessedPhoto(width, height, contents)
+
+
+def _decode_jpeg(file: BinaryIO) -> Image.Image:
+    size_requirement = f"long edge must be at most {MAX_PHOTO_EDGE} px"
+    try:
+        image = Image.open(file, formats=["JPEG"])
+        # Only the header has been read, so an oversized image is never decoded.
+        if max(image.size) > MAX_PHOTO_EDGE:
+            raise PhotoTooLargeError(f"{size_requirement}, got {max(image.size)}")
+        ImageOps.exif_transpose(image, in_place=True)
+    except Image.DecompressionBombError as error:
+        raise PhotoTooLargeError(size_requirement) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise PhotoNotJpegError("file must be a complete JPEG image") from error
+    return image
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    # Pillow copies the comment unless it is overridden. Wide-gamut colours need the ICC profile.
+    output = BytesIO()
+    image.save(
+        output, "JPEG", quality=JPEG_QUALITY, comment="", icc_profile=image.info.get("icc_profile")
+    )
+    return output.getvalue()

@@ -115,12 +115,9 @@ function buildLabelLayer(palette: MapPalette): SymbolLayerSpecification {
 }
 
 /** tilesUrl locates the PMTiles archive; the glyphs are bundled assets. */
-export function buildMapStyle(
-  tilesUrl: string,
-  isDark: boolean,
-): StyleSpecification {
+export function buildMapStyleJson(tilesUrl: string, isDark: boolean): string {
   const palette = getMapPalette(isDark);
-  return {
+  const style: StyleSpecification = {
     version: 8,
     glyphs: 'asset://basemap/glyphs/{fontstack}/{range}.pbf',
     sources: { [SOURCE_ID]: { type: 'vector', url: `pmtiles://${tilesUrl}` } },
@@ -140,4 +137,5 @@ export function buildMapStyle(
       buildLabelLayer(palette),
     ],
   };
+  return JSON.stringify(style);
 }

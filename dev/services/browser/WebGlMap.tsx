@@ -18,7 +18,7 @@ import {
   getCameraBounds,
 } from '@app/platform/map/camera';
 import { OriginMarker, PinMarker } from '@app/platform/map/markers';
-import { buildMapStyle } from '@app/platform/map/style';
+import { buildMapStyleJson } from '@app/platform/map/style';
 import { useTheme } from '@app/theme';
 
 const ASSET_URLS = import.meta.glob<string>('./basemap/**/*.{pbf,pmtiles}', {
@@ -99,7 +99,7 @@ export function WebGlMap({
 
   useEffect(() => {
     const tilesUrl = resolveAssetUrl('asset://basemap/uk-overview.pmtiles');
-    map?.setStyle(buildMapStyle(tilesUrl, isDark));
+    map?.setStyle(JSON.parse(buildMapStyleJson(tilesUrl, isDark)));
   }, [map, isDark]);
 
   useEffect(() => {

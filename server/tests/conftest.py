@@ -4,6 +4,7 @@ import shutil
 import pytest
 from aiosmtpd.controller import Controller
 from httpx import ASGITransport, AsyncClient
+from sqlalchemy import event
 
 from fixfolio.accounts.sessions import create_session
 from fixfolio.core.database import Base
@@ -14,6 +15,8 @@ from tests.factories.accounts import Account, build_auth_headers, create_user
 from tests.support.databases import create_temporary_database
 from tests.support.mail import Mailbox
 from tests.support.ports import find_free_port
+
+pytest_plugins = ["tests.fixtures.messaging"]
 
 
 @pytest.fixture(scope="session")
@@ -78,19 +81,32 @@ async def db(session_factory):
 
 
 @pytest.fixture
+def executed_statements(db):
+    """The SQL statements that the application has run since this fixture was set up."""
+    statements = []
+
+    def record_statement(statement, **_arguments):
+        statements.append(statement)
+
+    event.listen(db.get_bind(), "before_cursor_execute", record_statement, named=True)
+    yield statements
+    event.remove(db.get_bind(), "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
 def mailbox(smtp_server):
     smtp_server.handler.messages.clear()
     return smtp_server.handler
 
 
 @pytest.fixture
-def override_settings(app, settings, monkeypatch):
+def override_settings(app, settings):
     def override(**values):
-        overridden = Settings(**{**dict(settings), **values})
-        monkeypatch.setattr(app.state, "settings", overridden)
-        return overridden
+        app.state.settings = Settings(**{**dict(settings), **values})
+        return app.state.settings
 
-    return override
+    yield override
+    app.state.settings = settings
 
 
 @pytest.fixture

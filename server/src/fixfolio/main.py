@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from fixfolio.accounts.router import router as accounts_router
+from fixfolio.businesses.router import router as businesses_router
 from fixfolio.core.database import create_database_engine, create_session_factory
 from fixfolio.core.error_handlers import add_error_handlers
 from fixfolio.core.health import router as health_router
@@ -14,10 +15,26 @@ from fixfolio.core.logs import configure_logging
 from fixfolio.core.middleware import BodyLimitMiddleware, RequestIdMiddleware
 from fixfolio.core.schemas import ErrorResponse
 from fixfolio.core.settings import Settings
+from fixfolio.erasure.router import router as erasure_router
+from fixfolio.exports.router import router as exports_router
+from fixfolio.imports.router import router as imports_router
+from fixfolio.inventory.router import router as inventory_router
+from fixfolio.messaging.openapi import add_socket_schemas
+from fixfolio.messaging.router import router as messaging_router
+from fixfolio.photos.router import router as photos_router
+from fixfolio.roles.router import router as roles_router
 
 ROUTERS = (
     health_router,
     accounts_router,
+    roles_router,
+    erasure_router,
+    businesses_router,
+    photos_router,
+    inventory_router,
+    messaging_router,
+    imports_router,
+    exports_router,
 )
 
 
@@ -31,6 +48,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 
 def export_openapi() -> str:
     document = _build_api().openapi()
+    add_socket_schemas(document)
     return json.dumps(document, indent=2)
 
 

@@ -32,3 +32,17 @@ async def create_user(db, **overrides):
     db.add(user)
     await db.commit()
     return user
+
+
+async def request_code(client, mailbox, email):
+    response = await client.post("/auth/request", json={"email": email})
+    response.raise_for_status()
+    return mailbox.get_last_code()
+
+
+async def verify_code(client, email, code):
+    return await client.post("/auth/verify", json={"email": email, "code": code})
+
+
+async def sign_in(client, mailbox, email):
+    return await verify_code(client, email, await request_code(client, mailbox, email))

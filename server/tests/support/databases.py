@@ -6,20 +6,32 @@ from uuid import uuid4
 
 import asyncpg
 
+from fixfolio.core.database import Base
+
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
 
 
 @contextmanager
-def create_temporary_database():
+def create_temporary_database(synchronous_commit="off"):
     """Create an empty, uniquely named database on the DATABASE_URL server and yield its URL."""
     name = f"fixfolio_test_{uuid4().hex}"
     server = urlsplit(SERVER_URL)
     asyncio.run(_execute_on_server(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"))
     try:
-        asyncio.run(_execute_on_server(f"ALTER DATABASE {name} SET synchronous_commit = off"))
+        asyncio.run(
+            _execute_on_server(
+                f"ALTER DATABASE {name} SET synchronous_commit = {synchronous_commit}"
+            )
+        )
         yield f"{server.scheme}://{server.netloc}/{name}?{server.query}".removesuffix("?")
     finally:
         asyncio.run(_execute_on_server(f"DROP DATABASE {name} WITH (FORCE)"))
+
+
+async def dump_tables(db):
+    """Return every row of every table as one string."""
+    results = [await db.execute(table.select()) for table in Base.metadata.sorted_tables]
+    return "\n".join(str(tuple(row)) for result in results for row in result)
 
 
 async def _execute_on_server(statement):

@@ -1,10 +1,16 @@
 import asyncio
+from importlib import import_module
 
 from alembic import context
 from sqlalchemy import Connection
 
 from fixfolio.core.database import Base, open_db_session
 from fixfolio.core.settings import DatabaseSettings
+
+# Importing a models module registers its tables in Base.metadata.
+for package in ("accounts", "businesses", "photos", "inventory", "messaging"):
+    import_module(f"fixfolio.{package}.models")
+import_module("fixfolio.core.rate_limits")
 
 
 def run_migrations(connection: Connection) -> None:

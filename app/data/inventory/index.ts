@@ -1,0 +1,4 @@
+export * from './edits';
+export * from './hooks';
+export { importItems, isNewImport } from './importItems';
+export { deleteRecord } from './localChanges';

@@ -1,0 +1,63 @@
+import { removePhotoFiles } from '@app/data/photos/files';
+import type { UserStorage } from '@app/data/storage';
+import type { AppThunk, RootState } from '@app/data/types';
+import type { UserScope } from '@app/data/userScope';
+import type { LocalRecord } from '@app/domain/records';
+
+import { localRecordSchema } from './schemas';
+import { changesCommitted, inventoryLoaded, type RecordChanges } from './slice';
+
+const KEY_PREFIX = 'records/';
+
+function getRecordKey({ type, id }: LocalRecord): string {
+  return `${KEY_PREFIX}${type}/${id}`;
+}
+
+export function writeRecords(
+  storage: UserStorage,
+  records: LocalRecord[],
+): Promise<void> {
+  return storage.write(
+    Object.fromEntries(records.map(record => [getRecordKey(record), record])),
+  );
+}
+
+export function loadInventory(
+  scope: UserScope,
+): AppThunk<Promise<{ hasUnreadableRecords: boolean }>> {
+  return async dispatch => {
+    let hasUnreadableRecords = false;
+    const records = await scope.storage.readAll(
+      KEY_PREFIX,
+      localRecordSchema,
+      () => {
+        hasUnreadableRecords = true;
+      },
+    );
+    dispatch(inventoryLoaded(records));
+    return { hasUnreadableRecords };
+  };
+}
+
+/**
+ * The only way to change records. getChanges runs under a lock, so it sees every
+ * earlier commit, and the state changes only after storage has.
+ */
+export function commitChanges(
+  scope: UserScope,
+  getChanges: (state: RootState) => RecordChanges,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    scope.runExclusive('inventory', async () => {
+      const { saved, removed = [] } = getChanges(getState());
+      if (saved.length + removed.length === 0) {
+        return;
+      }
+      await writeRecords(scope.storage, saved);
+      await scope.storage.remove(removed.map(getRecordKey));
+      dispatch(changesCommitted({ saved, removed }));
+      await dispatch(
+        removePhotoFiles(removed.filter(record => record.type === 'photo')),
+      );
+    });
+}

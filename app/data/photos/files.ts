@@ -1,0 +1,74 @@
+import { v4 as generateUuid } from 'uuid';
+
+import { getResponseData } from '@app/api/client';
+import { throwStorageError } from '@app/data/storage';
+import type { AppThunk } from '@app/data/types';
+import type { PhotoFile } from '@app/domain/records';
+import type { FilePath, LocalFile } from '@app/platform';
+
+import { type PhotoReference, resolvePhotoPath } from './download';
+import {
+  getPhotoFileName,
+  getThumbnailFileName,
+  getUserFilePath,
+} from './paths';
+
+function describeJpeg(path: FilePath): LocalFile {
+  return { path, name: 'photo.jpg', mimeType: 'image/jpeg' };
+}
+
+/** Copies a draft or a stored photo to the permanent file of photo `id`. */
+export function copyPhoto(
+  photo: PhotoFile,
+  id: string = generateUuid(),
+): AppThunk<Promise<PhotoFile>> {
+  return async (dispatch, _getState, { getUserScope, services }) => {
+    const fileName = getPhotoFileName(id);
+    const destination = getUserFilePath(getUserScope(), fileName);
+    const source = await dispatch(resolvePhotoPath(photo, 'full'));
+    await services.files.copy(source, destination).catch(throwStorageError);
+    return { id, fileName, width: photo.width, height: photo.height };
+  };
+}
+
+/** Resolves to the photo's remoteKey. */
+export function uploadPhotoFile({
+  id,
+  fileName = getPhotoFileName(id),
+}: PhotoReference): AppThunk<Promise<string>> {
+  return async (_dispatch, _getState, { api, getUserScope, services }) => {
+    const path = getUserFilePath(getUserScope(), fileName);
+    const form = new FormData();
+    form.append('id', id);
+    await services.files.appendToForm(form, 'file', describeJpeg(path));
+    const { remoteKey } = await getResponseData(
+      api.POST('/photos', {
+        body: { id, file: fileName },
+        bodySerializer: () => form,
+      }),
+    );
+    return remoteKey;
+  };
+}
+
+/** Never rejects: a file that remains must not fail the change that freed it. */
+export function removePhotoFiles(
+  photos: readonly PhotoReference[],
+): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { getUserScope, services }) => {
+    const paths = photos
+      .flatMap(({ id, fileName = getPhotoFileName(id) }) => [
+        fileName,
+        getThumbnailFileName(id),
+      ])
+      .map(fileName => getUserFilePath(getUserScope(), fileName));
+    await Promise.allSettled(paths.map(path => services.files.remove(path)));
+  };
+}
+
+export function sharePhoto(photo: PhotoReference): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    const path = await dispatch(resolvePhotoPath(photo, 'full'));
+    await services.sharing.shareFile(describeJpeg(path));
+  };
+}

@@ -1,0 +1,1 @@
+export { requestReminderPermission } from './permission';

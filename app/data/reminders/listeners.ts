@@ -1,0 +1,23 @@
+import { isResumeAction } from '@app/data/deviceSlice';
+import { selectUser } from '@app/data/session/slice';
+import type { AppStartListening } from '@app/data/types';
+
+import { permissionGranted } from './permission';
+import { reconcileReminders } from './schedule';
+
+export function startReminderListeners(
+  startListening: AppStartListening,
+): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      selectUser(state) !== null &&
+      (state.inventory !== previousState.inventory ||
+        state.session !== previousState.session ||
+        permissionGranted.match(action) ||
+        isResumeAction(action)),
+    effect: (_action, { dispatch, extra }) =>
+      extra
+        .getUserScope()
+        .runExclusive('reminders', () => dispatch(reconcileReminders())),
+  });
+}

@@ -1,0 +1,14 @@
+export {
+  chooseRole,
+  confirmEmailChange,
+  requestEmailChange,
+  updateAccount,
+} from './account';
+export { useSession, useUnsyncedCounts, useUser } from './hooks';
+export {
+  deleteAccount,
+  requestSignInCode,
+  signOut,
+  verifySignInCode,
+} from './lifecycle';
+export { persistSession, type Session } from './persistence';

@@ -1,0 +1,106 @@
+import { getAuthHeaders, getResponseData } from '@app/api/client';
+import { loadInventory } from '@app/data/inventory/persistence';
+import { removeDraftPhotos } from '@app/data/photos/drafts';
+import { restoreQueryCache } from '@app/data/queryClient';
+import { removeUserKeys } from '@app/data/storage';
+import { loadCheckpoint } from '@app/data/sync/checkpoint';
+import type { AppThunk } from '@app/data/types';
+
+import {
+  persistSession,
+  readSession,
+  removeSession,
+  type Session,
+} from './persistence';
+import { sessionEnded, sessionStarted, type SignOutReason } from './slice';
+
+/** Loads the user's local data first, so the first screen already shows it. */
+function startSession({ token, user }: Session): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { openUserScope, queryClient }) => {
+    const scope = openUserScope(user.id, token);
+    const [{ hasUnreadableRecords }] = await Promise.all([
+      dispatch(loadInventory(scope)),
+      dispatch(removeDraftPhotos()),
+      restoreQueryCache(queryClient, scope),
+    ]);
+    await dispatch(
+      loadCheckpoint(scope, { resetCursor: hasUnreadableRecords }),
+    );
+    dispatch(sessionStarted(user));
+  };
+}
+
+function endSession(reason: SignOutReason): AppThunk<Promise<void>> {
+  return async (
+    dispatch,
+    _getState,
+    { getUserScope, queryClient, services },
+  ) => {
+    const scope = getUserScope();
+    scope.close();
+    try {
+      // After expiry, unsynced data waits for the account's next sign-in.
+      if (reason !== 'expired') {
+        await removeUserKeys(services.keyValueStorage, scope.userId);
+        await services.files.remove(scope.directory);
+      }
+    } finally {
+      await Promise.allSettled([
+        removeSession(services),
+        services.notifications.cancelAll(),
+      ]);
+      dispatch(sessionEnded(reason));
+      queryClient.clear();
+    }
+  };
+}
+
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    const session = await readSession(services);
+    if (session) {
+      await dispatch(startSession(session));
+    } else {
+      dispatch(sessionEnded(null));
+    }
+  };
+}
+
+export function requestSignInCode(email: string): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { api }) => {
+    await api.POST('/auth/request', { body: { email } });
+  };
+}
+
+export function verifySignInCode(body: {
+  email: string;
+  code: string;
+}): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, services }) => {
+    const session = await getResponseData(api.POST('/auth/verify', { body }));
+    await persistSession(services, session);
+    await dispatch(startSession(session));
+  };
+}
+
+/** Ends the session whose token the server refused with errorCode. */
+export function endRefusedSession(errorCode: string): AppThunk<Promise<void>> {
+  return endSession(errorCode === 'account_deleted' ? errorCode : 'expired');
+}
+
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, getUserScope }) => {
+    const headers = getAuthHeaders(getUserScope().token);
+    await dispatch(endSession(null));
+    // Offline, the token is gone from the device and expires unused.
+    await api.DELETE('/auth/session', { headers }).catch(() => undefined);
+  };
+}
+
+/** Wipes nothing unless the server accepts the request. */
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    await api.DELETE('/account');
+    await dispatch(endSession('account_deleted'));
+  };
+}

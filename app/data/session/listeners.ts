@@ -1,0 +1,17 @@
+import { isResumeAction, selectIsOnline } from '@app/data/deviceSlice';
+import type { AppStartListening } from '@app/data/types';
+
+import { refreshAccount } from './account';
+import { selectUser, sessionStarted } from './slice';
+
+export function startSessionListeners(startListening: AppStartListening): void {
+  startListening({
+    predicate: (action, state) =>
+      (sessionStarted.match(action) || isResumeAction(action)) &&
+      selectUser(state) !== null &&
+      selectIsOnline(state),
+    // After a failure, the stored user serves until the next refresh.
+    effect: (_action, { dispatch }) =>
+      dispatch(refreshAccount()).catch(() => undefined),
+  });
+}

@@ -1,0 +1,79 @@
+import { getErrorCode } from '@app/api/errors';
+import { commitChanges } from '@app/data/inventory/persistence';
+import type { AppThunk } from '@app/data/types';
+import type { UserScope } from '@app/data/userScope';
+
+import { updateCheckpoint } from './checkpoint';
+import { pullServerChanges } from './pull';
+import { pushLocalChanges } from './push';
+import {
+  getFailureCode,
+  selectCanSync,
+  selectUnsyncedRecords,
+} from './selectors';
+import { requeueRecord } from './serverState';
+import { syncFinished, syncStarted } from './slice';
+import { uploadPendingPhotos } from './uploads';
+
+/** `push` skips the pull; `retry` also requeues what the server refused. */
+type SyncMode = 'push' | 'full' | 'retry';
+
+/** Never rejects: the sync status reports a failure. */
+type SyncThunk = AppThunk<Promise<{ hasPendingChanges: boolean }>>;
+
+function requeueFailedRecords(scope: UserScope): AppThunk<Promise<void>> {
+  return commitChanges(scope, state => ({
+    saved: selectUnsyncedRecords(state)
+      .filter(getFailureCode)
+      .map(requeueRecord),
+  }));
+}
+
+function syncRecords(
+  scope: UserScope,
+  mode: SyncMode,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (mode === 'retry') {
+      await dispatch(requeueFailedRecords(scope));
+    }
+    await dispatch(pushLocalChanges(scope));
+
+    const { checkpoint, errorCode } = getState().sync;
+    const isPullOverdue = checkpoint.cursor === 0 || errorCode !== null;
+    if (mode !== 'push' || isPullOverdue) {
+      await dispatch(pullServerChanges(scope));
+    }
+    await dispatch(updateCheckpoint(scope, { lastSyncedAt: Date.now() }));
+  };
+}
+
+export function syncNow(mode: SyncMode = 'full'): SyncThunk {
+  return async (dispatch, getState, { getUserScope }) => {
+    if (!selectCanSync(getState())) {
+      return { hasPendingChanges: false };
+    }
+    const scope = getUserScope();
+    let errorCode: string | null = null;
+    dispatch(syncStarted());
+    try {
+      // With two locks, a slow upload does not delay the next run's records.
+      await scope.runExclusive('sync', () =>
+        dispatch(syncRecords(scope, mode)),
+      );
+      await scope.runExclusive('uploads', () =>
+        dispatch(uploadPendingPhotos(scope)),
+      );
+    } catch (error) {
+      errorCode = getErrorCode(error);
+    }
+    if (!scope.signal.aborted) {
+      dispatch(syncFinished({ errorCode }));
+    }
+    return { hasPendingChanges: selectUnsyncedRecords(getState()).length > 0 };
+  };
+}
+
+export function retrySync(): SyncThunk {
+  return syncNow('retry');
+}

@@ -1,0 +1,30 @@
+import type { components } from '@app/generated/api';
+
+type PullResponse = components['schemas']['PullResponse'];
+type PushResponse = components['schemas']['PushResponse'];
+
+export const INITIAL_EPOCH = 'initial-epoch';
+
+function buildCommonFields() {
+  return {
+    items: [],
+    warranties: [],
+    repairs: [],
+    photos: [],
+    deletions: [],
+    epoch: INITIAL_EPOCH,
+    serverTime: new Date().toISOString(),
+  };
+}
+
+export function buildPullResponse(
+  overrides: Partial<PullResponse> = {},
+): PullResponse {
+  return { ...buildCommonFields(), cursor: 1, hasMore: false, ...overrides };
+}
+
+export function buildPushResponse(
+  overrides: Partial<PushResponse> = {},
+): PushResponse {
+  return { ...buildCommonFields(), rejections: [], ...overrides };
+}

@@ -21,7 +21,7 @@ class MergePlan:
     created_count: int = 0
     rejections: list[Rejection] = field(default_factory=list)
     deleted_keys: set[RecordKey] = field(default_factory=set)
-    """Records that have a tombstone, or a parent with one."""
+    """Records that are deleted or have a deleted parent, and those parents."""
     overridden_keys: set[RecordKey] = field(default_factory=set)
     """Records that lost to the stored version, or whose `updated_at` was clamped."""
 
@@ -41,9 +41,9 @@ def plan_merge(
         key, parent_keys = record.key, record.parent_keys
         stored_time = update_times.get(key)
         updated_at = min(record.updated_at, now)
-        if not deleted_keys.isdisjoint([key, *parent_keys]):
+        if tombstone_keys := deleted_keys.intersection([key, *parent_keys]):
             deleted_keys.add(key)
-            plan.deleted_keys.add(key)
+            plan.deleted_keys |= {key, *tombstone_keys}
         elif stored_time and stored_time >= updated_at:
             plan.overridden_keys.add(key)
         elif not all(parent_key in update_times for parent_key in parent_keys):

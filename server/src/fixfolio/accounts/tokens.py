@@ -37,9 +37,8 @@ def encode_socket_token(settings: Settings, claims: TokenClaims) -> str:
 def decode_token(
     settings: Settings, token: str, audiences: Collection[TokenAudience]
 ) -> TokenClaims:
-    secret_key = settings.secret_key.get_secret_value()
     try:
-        payload = jwt.decode(token, secret_key, algorithms=[ALGORITHM], audience=audiences)
+        payload = jwt.decode(token, _load_key(settings), algorithms=[ALGORITHM], audience=audiences)
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("token is invalid or expired") from error
     return TokenClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
@@ -47,4 +46,8 @@ def decode_token(
 
 def _encode_token(settings: Settings, claims: TokenClaims, **registered_claims: object) -> str:
     payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), **registered_claims}
-    return jwt.encode(payload, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, _load_key(settings), ALGORITHM)
+
+
+def _load_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), ALGORITHM)

@@ -44,8 +44,7 @@ async def send_mail(
     message = EmailMessage()
     message["From"] = settings.mail_from
     message["To"] = recipient
-    # `subject` can contain user text, and a header cannot contain a line break.
-    message["Subject"] = " ".join(subject.split())
+    message["Subject"] = _sanitize_header_value(subject)
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"
@@ -54,6 +53,11 @@ async def send_mail(
         _templates.get_template(f"{template}.html").render(variables), subtype="html"
     )
     await _deliver_message(message, settings.smtp_url)
+
+
+def _sanitize_header_value(text: str) -> str:
+    # EmailMessage decodes RFC 2047 words (`=?...?=`), which can hide a line break in user text.
+    return " ".join(text.split()).replace("=?", "= ?")
 
 
 async def _deliver_message(message: EmailMessage, smtp_url: AnyUrl) -> None:

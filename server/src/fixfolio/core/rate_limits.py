@@ -56,7 +56,7 @@ _INCREMENT_COUNTER = (
             "expires_at": case((_IS_EXPIRED, _WINDOW_END), else_=RateLimitCounter.expires_at),
         },
     )
-    .returning(RateLimitCounter.event_count, RateLimitCounter.expires_at - func.now())
+    .returning(RateLimitCounter.event_count, RateLimitCounter.expires_at, func.now())
 )
 
 
@@ -69,9 +69,9 @@ async def consume_rate_limit(db: AsyncSession, limit: RateLimit, subject: str | 
     result = await connection.execute(
         _INCREMENT_COUNTER, {"counter_key": _build_key(limit, subject), "window": limit.window}
     )
-    event_count, retry_after = result.one()
+    event_count, expires_at, now = result.one()
     if event_count > limit.max_count:
-        raise RateLimitedError(limit, retry_after)
+        raise RateLimitedError(limit, expires_at - now)
 
 
 async def refund_rate_limit(db: AsyncSession, limit: RateLimit, subject: str | UUID) -> None:

@@ -33,6 +33,7 @@ export const lightColors = {
   /** Behind a glyph or word that is drawn over a photo. */
   scrim: '#000000B3',
   onScrim: '#FFFFFF',
+  photoBackdrop: '#000000',
 };
 
 export type Colors = typeof lightColors;

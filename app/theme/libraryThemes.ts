@@ -18,7 +18,8 @@ export function useNavigationTheme(): NavigationTheme {
       colors: {
         primary: colors.accent,
         background: colors.page,
-        card: colors.card,
+        // The header has the colour of the page.
+        card: colors.page,
         text: colors.text,
         border: colors.separator,
         notification: colors.notification,

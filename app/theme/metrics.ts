@@ -18,6 +18,7 @@ export const sizes = {
   touchTarget: 44,
   row: 50,
   button: 50,
+  thumbnail: 76,
 } as const;
 
 export const opacities = {

@@ -22,6 +22,8 @@ export {
 } from './Form/fields';
 export { FormCard } from './Form/FormCard';
 export { FormScreen } from './Form/FormScreen';
+export { createTextSchema } from './Form/textSchema';
+export { useSubmitLock } from './Form/useSubmitLock';
 export { HeaderButton } from './HeaderButton/HeaderButton';
 export { type SheetAction, useActionSheet } from './hooks/useActionSheet';
 export { useAnnouncement } from './hooks/useAnnouncement';

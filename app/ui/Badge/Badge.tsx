@@ -11,16 +11,22 @@ interface BadgeProps {
   label: string;
   color?: StatusColor;
   icon?: IconName;
+  'aria-label'?: string;
 }
 
-export function Badge({ label, color = 'secondaryText', icon }: BadgeProps) {
+export function Badge({
+  label,
+  color = 'secondaryText',
+  icon,
+  'aria-label': ariaLabel,
+}: BadgeProps) {
   const { colors } = useTheme();
   const backgroundColor = applyOpacity(colors[color], opacities.badgeTint);
 
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} color={color} size={13} />}
-      <Text variant="badge" color={color}>
+      <Text aria-label={ariaLabel} variant="badge" color={color}>
         {label}
       </Text>
     </View>

@@ -1,9 +1,12 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, useTheme } from '@app/theme';
 import { Icon, type IconName } from '@app/ui/Icon/Icon';
 import { Text } from '@app/ui/Text/Text';
 import { Touchable } from '@app/ui/Touchable/Touchable';
+
+import { SelectedChipLayoutContext } from './ChipRow';
 
 interface ChipProps {
   label: string;
@@ -22,6 +25,7 @@ export function Chip({
   role = 'radio',
 }: ChipProps) {
   const { colors } = useTheme();
+  const onSelectedChipLayout = use(SelectedChipLayoutContext);
   const color = isSelected ? 'onAccent' : 'text';
   const backgroundColor = isSelected ? colors.accentFill : colors.card;
   const opensMenu = role === 'button';
@@ -32,6 +36,7 @@ export function Chip({
       aria-label={label}
       aria-checked={opensMenu ? undefined : isSelected}
       onPress={() => onPress()}
+      onLayout={event => isSelected && onSelectedChipLayout?.(event)}
       style={styles.target}
     >
       <View style={[styles.chip, { backgroundColor }]}>

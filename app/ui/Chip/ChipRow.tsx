@@ -1,7 +1,22 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import type { ReactNode } from 'react';
+import {
+  type ComponentRef,
+  createContext,
+  type ReactNode,
+  useRef,
+} from 'react';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { spacing } from '@app/theme';
+
+export const SelectedChipLayoutContext = createContext<
+  ((event: LayoutChangeEvent) => void) | null
+>(null);
 
 interface ChipRowProps {
   label: string;
@@ -11,6 +26,19 @@ interface ChipRowProps {
 }
 
 export function ChipRow({ label, isWrapped = false, children }: ChipRowProps) {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  const scrollToChip = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    const overflow = layout.x + layout.width - windowWidth;
+    if (overflow > 0) {
+      scrollViewRef.current?.scrollTo({
+        x: overflow + spacing.xxl,
+        animated: false,
+      });
+    }
+  };
+
   const chips = (
     <View
       role="group"
@@ -25,12 +53,15 @@ export function ChipRow({ label, isWrapped = false, children }: ChipRowProps) {
     chips
   ) : (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
     >
-      {chips}
+      <SelectedChipLayoutContext value={scrollToChip}>
+        {chips}
+      </SelectedChipLayoutContext>
     </ScrollView>
   );
 }

@@ -32,10 +32,12 @@ export function EmptyState({
       <Text variant="callout" color="secondaryText" isCentered>
         {message}
       </Text>
-      <View style={styles.actions}>
-        {action && <Button {...action} />}
-        {secondaryAction && <Button variant="plain" {...secondaryAction} />}
-      </View>
+      {(action || secondaryAction) && (
+        <View style={styles.actions}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button variant="plain" {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import {
@@ -14,6 +14,7 @@ import { ScrollScreen } from '@app/ui/Screen/ScrollScreen';
 
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { CardRegistryContext, useErrorScrolling } from './useErrorScrolling';
+import { SubmitLockContext } from './useSubmitLock';
 
 interface FormScreenProps<Values extends FieldValues, Output> {
   title: string;
@@ -46,6 +47,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     useFormState({ control: form.control });
   const { cardRegistry, scrollViewRef, contentRef, scrollToFirstError } =
     useErrorScrolling();
+  const [lockCount, setLockCount] = useState(0);
   useDiscardConfirmation(isDirty && !isSubmitSuccessful && !shouldClose);
 
   const handleSubmit = form.handleSubmit(async values => {
@@ -92,7 +94,7 @@ export function FormScreen<Values extends FieldValues, Output>({
         <HeaderButton
           isPrimary
           label={submitLabel ?? t('save')}
-          isBusy={isSubmitting || isSubmitSuccessful}
+          isBusy={isSubmitting || isSubmitSuccessful || lockCount > 0}
           onPress={handleSubmit}
         />
       }
@@ -106,7 +108,7 @@ export function FormScreen<Values extends FieldValues, Output>({
           />
         )}
         <CardRegistryContext value={cardRegistry}>
-          {children}
+          <SubmitLockContext value={setLockCount}>{children}</SubmitLockContext>
         </CardRegistryContext>
       </View>
     </ScrollScreen>

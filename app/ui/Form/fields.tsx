@@ -19,14 +19,17 @@ type FieldProps<RowProps, Values extends FieldValues, Output> = Omit<
 > & {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** `deps` names the fields to validate again when this one changes. */
+  rules?: { deps: FieldPath<Values> };
 };
 
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
+  rules,
   ...rowProps
 }: FieldProps<TextFieldRowProps, Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules });
 
   return (
     <TextFieldRow
@@ -43,9 +46,10 @@ export function TextField<Values extends FieldValues, Output>({
 export function DateField<Values extends FieldValues, Output>({
   control,
   name,
+  rules,
   ...rowProps
 }: FieldProps<DateRowProps, Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules });
 
   return (
     <DateRow
@@ -60,9 +64,10 @@ export function DateField<Values extends FieldValues, Output>({
 export function SwitchField<Values extends FieldValues, Output>({
   control,
   name,
+  rules,
   ...rowProps
 }: FieldProps<SwitchRowProps, Values, Output>) {
-  const { field } = useController({ control, name });
+  const { field } = useController({ control, name, rules });
 
   return (
     <SwitchRow value={field.value} onChange={field.onChange} {...rowProps} />
@@ -72,9 +77,10 @@ export function SwitchField<Values extends FieldValues, Output>({
 export function ChoiceField<Values extends FieldValues, Output>({
   control,
   name,
+  rules,
   ...rowProps
-}: FieldProps<ChoiceProps<string>, Values, Output>) {
-  const { field } = useController({ control, name });
+}: FieldProps<ChoiceProps<string | number>, Values, Output>) {
+  const { field } = useController({ control, name, rules });
 
   return (
     <ChoiceRow value={field.value} onChange={field.onChange} {...rowProps} />
@@ -84,9 +90,10 @@ export function ChoiceField<Values extends FieldValues, Output>({
 export function SegmentedField<Values extends FieldValues, Output>({
   control,
   name,
+  rules,
   ...rowProps
-}: FieldProps<ChoiceProps<string>, Values, Output>) {
-  const { field } = useController({ control, name });
+}: FieldProps<ChoiceProps<string | number>, Values, Output>) {
+  const { field } = useController({ control, name, rules });
 
   return (
     <SegmentedRow value={field.value} onChange={field.onChange} {...rowProps} />

@@ -1,0 +1,2 @@
+export { CATEGORY_ICONS, getCategoryLabel } from './categories';
+export { CategoryChip } from './CategoryChip';

@@ -1,0 +1,3 @@
+export { formatBrandAndModel } from './formatBrandAndModel';
+export { ItemRow } from './ItemRow';
+export { SyncStateText } from './SyncStateText';

@@ -1,0 +1,94 @@
+import { type ComponentRef, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import type { PhotoReference } from '@app/data/photos';
+import { radii, sizes, spacing, useTheme } from '@app/theme';
+import { Icon, Touchable } from '@app/ui';
+
+import { PhotoImage } from './PhotoImage';
+import { UploadRetryButton } from './UploadRetryButton';
+import { useOpenPhotoViewer } from './useOpenPhotoViewer';
+
+interface PhotoStripProps {
+  photos: readonly PhotoReference[];
+  canRemove: boolean;
+  onRemove: (photoId: string) => void;
+}
+
+export function PhotoStrip({ photos, canRemove, onRemove }: PhotoStripProps) {
+  const { t } = useTranslation('photos');
+  const { colors } = useTheme();
+  const openPhotoViewer = useOpenPhotoViewer();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() =>
+        scrollViewRef.current?.scrollToEnd({ animated: false })
+      }
+      style={styles.strip}
+    >
+      {photos.map((photo, index) => (
+        <View key={photo.id} style={styles.cell}>
+          <View style={styles.thumbnail}>
+            <Touchable
+              aria-label={t('photoLabel', {
+                number: index + 1,
+                total: photos.length,
+              })}
+              onPress={() => openPhotoViewer(photos, index)}
+            >
+              <PhotoImage
+                photo={photo}
+                size="thumbnail"
+                style={styles.thumbnail}
+              />
+            </Touchable>
+            <UploadRetryButton photoId={photo.id} />
+          </View>
+          <Touchable
+            aria-label={t('removeLabel', { number: index + 1 })}
+            disabled={!canRemove}
+            onPress={() => onRemove(photo.id)}
+            style={styles.removeTarget}
+          >
+            <View
+              style={[
+                styles.removeIcon,
+                { backgroundColor: colors.scrim, borderColor: colors.card },
+              ]}
+            >
+              <Icon name="close" color="onScrim" size={14} />
+            </View>
+          </Touchable>
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0 },
+  cell: { paddingVertical: spacing.md, paddingRight: spacing.md },
+  thumbnail: {
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    borderRadius: radii.tile,
+    overflow: 'hidden',
+  },
+  removeTarget: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+  },
+  removeIcon: { padding: spacing.xs, borderWidth: 2, borderRadius: radii.pill },
+});

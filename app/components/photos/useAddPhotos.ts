@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@app/api/errors';
+import { type PickSource, usePhotoPicker } from '@app/data/photos';
+import type { PhotoFile } from '@app/domain/records';
+import { type SheetAction, useActionSheet } from '@app/ui';
+
+/** Why the last attempt added no photo. */
+export interface AddPhotosNotice {
+  type: 'limit' | 'permission' | 'error';
+  message: string;
+}
+
+export interface AddPhotosOptions {
+  remainingCount: number;
+  /** Explains the refusal when `remainingCount` is 0. */
+  limitMessage: string;
+  onAdd: (photos: PhotoFile[]) => void;
+  extraActions?: readonly SheetAction[];
+}
+
+interface AddPhotosFlow {
+  /** Offers the camera and the photo library. */
+  addPhotos: () => void;
+  addExistingPhoto: (photo: PhotoFile) => void;
+  isAdding: boolean;
+  notice: AddPhotosNotice | null;
+}
+
+/** The picked files are drafts, which last as long as the calling component. */
+export function useAddPhotos({
+  remainingCount,
+  limitMessage,
+  onAdd,
+  extraActions = [],
+}: AddPhotosOptions): AddPhotosFlow {
+  const { t } = useTranslation('photos');
+  const pickPhotos = usePhotoPicker();
+  const showActionSheet = useActionSheet();
+  const [isAdding, setIsAdding] = useState(false);
+  const [notice, setNotice] = useState<AddPhotosNotice | null>(null);
+  const isAtLimit = remainingCount <= 0;
+
+  const runWithinLimit = (add: () => void) => {
+    setNotice(isAtLimit ? { type: 'limit', message: limitMessage } : null);
+    if (!isAtLimit) {
+      add();
+    }
+  };
+
+  const addFromSource = async (source: PickSource) => {
+    setIsAdding(true);
+    try {
+      const result = await pickPhotos(source, remainingCount);
+      if (result.status === 'denied') {
+        setNotice({
+          type: 'permission',
+          message: t(`permissionDenied.${source}`),
+        });
+      } else {
+        onAdd(result.photos);
+      }
+    } catch (error) {
+      setNotice({ type: 'error', message: getErrorMessage(error) });
+    } finally {
+      setIsAdding(false);
+    }
+  };
+
+  const showSources = () =>
+    showActionSheet({
+      actions: [
+        { label: t('takePhoto'), onPress: () => addFromSource('camera') },
+        {
+          label: t('chooseFromLibrary'),
+          onPress: () => addFromSource('library'),
+        },
+        ...extraActions,
+      ],
+    });
+
+  return {
+    addPhotos: () => runWithinLimit(showSources),
+    addExistingPhoto: photo => runWithinLimit(() => onAdd([photo])),
+    isAdding,
+    notice: notice?.type === 'limit' && !isAtLimit ? null : notice,
+  };
+}

@@ -1,0 +1,1 @@
+export { WarrantyBadge } from './WarrantyBadge';

@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildItem } from '@test/factories/records';
+import { pressButton } from '@test/interactions';
+import { renderScreen } from '@test/render';
+
+import { SyncStatusScreen } from './SyncStatusScreen';
+
+const failedItem = buildItem({
+  syncState: 'failed',
+  syncErrorCode: 'record_limit_exceeded',
+});
+
+it('counts the changes that wait for a connection', async () => {
+  const items = [
+    buildItem({ syncState: 'local' }),
+    buildItem({ syncState: 'local' }),
+    buildItem(),
+  ];
+
+  await renderScreen(SyncStatusScreen, { items, isOnline: false });
+
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.getByText('2')).toBeOnTheScreen();
+});
+
+it('names a rejected record and the reason', async () => {
+  await renderScreen(SyncStatusScreen, { items: [failedItem] });
+
+  expect(screen.getByText('Laptop')).toBeOnTheScreen();
+  expect(screen.getByText(/limit of 100,000 records/)).toBeOnTheScreen();
+});
+
+it('syncs a rejected record on Retry', async () => {
+  await renderScreen(SyncStatusScreen, { items: [failedItem] });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+});

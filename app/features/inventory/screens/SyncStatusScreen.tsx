@@ -1,0 +1,94 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+
+import { translateErrorCode } from '@app/api/errors';
+import { useAppDispatch } from '@app/data/hooks';
+import { retrySync, useSyncFailures, useSyncStatus } from '@app/data/sync';
+import type { ScreenProps } from '@app/routes';
+import {
+  Button,
+  Card,
+  HeaderButton,
+  Illustration,
+  Row,
+  ScrollScreen,
+  Section,
+  Text,
+  useAnnouncement,
+  ValueRow,
+} from '@app/ui';
+
+import { SYNC_SUMMARY_ICONS, useSyncSummary } from '../hooks/useSyncSummary';
+
+// A rejected import can fail thousands of records, all for the same reason.
+const MAX_LISTED_FAILURES = 20;
+
+export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
+  const { t } = useTranslation(['inventory', 'common']);
+  const dispatch = useAppDispatch();
+  const { isSyncing, errorCode, lastSyncedAt, pendingCount } = useSyncStatus();
+  const failures = useSyncFailures();
+  const summary = useSyncSummary();
+  const hasFailed = summary === 'failed';
+  useAnnouncement(t(`sync.summary.${summary}`));
+
+  return (
+    <ScrollScreen
+      title={t('sync.title')}
+      headerRight={
+        <HeaderButton
+          isPrimary
+          label={t('common:done')}
+          onPress={navigation.goBack}
+        />
+      }
+    >
+      <Section>
+        <Illustration icons={[SYNC_SUMMARY_ICONS[summary]]} />
+        <Text role="heading" variant="title" isCentered>
+          {t(`sync.summary.${summary}`)}
+        </Text>
+        <Text variant="callout" color="secondaryText" isCentered>
+          {t(`sync.explanation.${summary}`)}
+        </Text>
+      </Section>
+      <Card
+        errors={[hasFailed && errorCode ? translateErrorCode(errorCode) : null]}
+      >
+        <ValueRow label={t('sync.pendingCount')} value={String(pendingCount)} />
+        <ValueRow
+          label={t('sync.lastSync')}
+          value={
+            lastSyncedAt
+              ? dayjs(lastSyncedAt).format('D MMM YYYY, HH:mm')
+              : t('sync.never')
+          }
+        />
+      </Card>
+      <Section>
+        <Button
+          icon="sync"
+          label={hasFailed ? t('common:retry') : t('sync.syncNow')}
+          isBusy={isSyncing}
+          isDisabled={summary === 'offline'}
+          onPress={() => dispatch(retrySync())}
+        />
+      </Section>
+      {failures.length > 0 && (
+        <Card title={t('sync.failures')} detail={failures.length}>
+          {failures.slice(0, MAX_LISTED_FAILURES).map(failure => (
+            <Row
+              key={failure.id}
+              icon="alert-circle-outline"
+              iconColor="red"
+              title={t(`sync.failureTitle.${failure.type}`, {
+                itemName: failure.itemName,
+              })}
+              subtitle={translateErrorCode(failure.errorCode)}
+            />
+          ))}
+        </Card>
+      )}
+    </ScrollScreen>
+  );
+}

@@ -125,3 +125,8 @@ export function createFakeApi(): FakeApi {
         .map(({ request }) => request),
   };
 }
+
+/** A handler that always answers with an error. */
+export function respondWithError(status: number, code: string): () => Response {
+  return () => new FakeApiError(status, code).response;
+}

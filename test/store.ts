@@ -7,6 +7,7 @@ import { buildUser } from './factories/records';
 import { buildPullResponse, buildPushResponse } from './factories/sync';
 import { createFakeApi, FAKE_API_URL, type FakeApi } from './fakeApi';
 import { type DeviceSeed, seedDevice } from './seedDevice';
+import { waitForSync } from './waitForState';
 
 export interface TestStoreOptions extends DeviceSeed {
   /** An owner by default; null starts signed out. */
@@ -85,4 +86,13 @@ export async function startTestStore(
 ): Promise<TestStore> {
   const { services, api } = await prepareTestDevice(options);
   return startDataLayer(services, api);
+}
+
+/** Also waits for the sync that follows start-up. */
+export async function startSyncedStore(
+  options?: TestStoreOptions,
+): Promise<TestStore> {
+  const testStore = await startTestStore(options);
+  await waitForSync(testStore.store);
+  return testStore;
 }

@@ -15,6 +15,8 @@ export interface UserScope {
   token: string;
   storage: UserStorage;
   directory: FilePath;
+  /** For temporary files, such as exports. Wiped together with directory. */
+  cacheDirectory: FilePath;
   /** Aborted by close. */
   signal: AbortSignal;
   /** Runs the tasks that share lockName in order, and none after close. */
@@ -38,6 +40,7 @@ export function createUserScope(
     token,
     storage: createUserStorage(keyValueStorage, userId, controller.signal),
     directory: `documents/users/${userId}`,
+    cacheDirectory: `cache/users/${userId}`,
     signal: controller.signal,
     runExclusive(lockName, task) {
       const result = Promise.allSettled([lastTasks.get(lockName)]).then(() => {

@@ -3,7 +3,6 @@ import { v4 as generateUuid } from 'uuid';
 import { getResponseData } from '@app/api/client';
 import { throwStorageError } from '@app/data/storage';
 import type { AppThunk } from '@app/data/types';
-import type { PhotoFile } from '@app/domain/records';
 import type { FilePath, LocalFile } from '@app/platform';
 
 import { type PhotoReference, resolvePhotoPath } from './download';
@@ -19,15 +18,15 @@ function describeJpeg(path: FilePath): LocalFile {
 
 /** Copies a draft or a stored photo to the permanent file of photo `id`. */
 export function copyPhoto(
-  photo: PhotoFile,
+  photo: PhotoReference,
   id: string = generateUuid(),
-): AppThunk<Promise<PhotoFile>> {
+): AppThunk<Promise<Required<PhotoReference>>> {
   return async (dispatch, _getState, { getUserScope, services }) => {
     const fileName = getPhotoFileName(id);
     const destination = getUserFilePath(getUserScope(), fileName);
     const source = await dispatch(resolvePhotoPath(photo, 'full'));
     await services.files.copy(source, destination).catch(throwStorageError);
-    return { id, fileName, width: photo.width, height: photo.height };
+    return { id, fileName };
   };
 }
 

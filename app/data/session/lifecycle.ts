@@ -43,6 +43,7 @@ function endSession(reason: SignOutReason): AppThunk<Promise<void>> {
       if (reason !== 'expired') {
         await removeUserKeys(services.keyValueStorage, scope.userId);
         await services.files.remove(scope.directory);
+        await services.files.remove(scope.cacheDirectory);
       }
     } finally {
       await Promise.allSettled([

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useThreadList } from '@app/data/messaging';
+import { ButtonRow, Card } from '@app/ui';
+
+import { ThreadRow } from './ThreadRow';
+
+/** Renders nothing for an item without threads. */
+export function ItemThreadsCard({ itemId }: { itemId: string }) {
+  const { t } = useTranslation('messaging');
+  const { entries, query } = useThreadList({ itemId });
+
+  if (entries.length === 0) {
+    return null;
+  }
+  return (
+    <Card title={t('list.title.owner')} titleSize="large">
+      {entries.map(entry => (
+        <ThreadRow key={entry.thread.id} entry={entry} />
+      ))}
+      {query.hasNextPage && (
+        <ButtonRow
+          label={t('list.showOlder')}
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </Card>
+  );
+}

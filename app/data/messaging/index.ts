@@ -1,0 +1,8 @@
+export * from './formatting';
+export * from './messageHooks';
+export * from './queue';
+export { isFailed, type QueuedMessage } from './queuedMessage';
+export * from './threadHooks';
+export type { ThreadListEntry } from './threadList';
+export { useDraft } from './useDraft';
+export { type RequestContent, useRequestContent } from './useRequestContent';

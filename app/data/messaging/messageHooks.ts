@@ -1,0 +1,72 @@
+import { useEffect, useMemo } from 'react';
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { selectIsForeground } from '@app/data/deviceSlice';
+import { useApi, useAppDispatch, useAppSelector } from '@app/data/hooks';
+import {
+  getReadSequence,
+  type Message,
+  type Thread,
+} from '@app/domain/threads';
+
+import {
+  catchUpMessages,
+  flattenMessagePages,
+  getMessageListQuery,
+} from './messageQueries';
+import { markThreadRead } from './readMarks';
+import { selectThreadQueue, threadBlurred, threadFocused } from './slice';
+import { useRole, useThread } from './threadHooks';
+
+/** The thread's sent messages in sequence, and its unsent ones in queue order. */
+export function useMessages(threadId: string) {
+  const dispatch = useAppDispatch();
+  const { thread, isPending, query: threadQuery } = useThread(threadId);
+  const query = useInfiniteQuery({
+    ...getMessageListQuery(useApi(), threadId),
+    enabled: !isPending,
+  });
+  const messages = useMemo(() => flattenMessagePages(query.data), [query.data]);
+  const queue = useAppSelector(state => selectThreadQueue(state, threadId));
+
+  // The thread is refetched after every event and reconnect, which reveals a gap.
+  const lastSequence = thread?.lastMessage?.sequence ?? 0;
+  const isBehind = lastSequence > (messages.at(-1)?.sequence ?? 0);
+  useEffect(() => {
+    if (isBehind) {
+      void dispatch(catchUpMessages(threadId, lastSequence));
+    }
+  }, [dispatch, isBehind, threadId, lastSequence, threadQuery.dataUpdatedAt]);
+
+  return { messages, queue, query };
+}
+
+/** While the thread is visible, marks messages as read and mutes its notifications. */
+export function useReadTracking(
+  thread: Thread,
+  messages: Message[],
+  isFocused: boolean,
+): void {
+  const dispatch = useAppDispatch();
+  const role = useRole();
+  const isVisible = useAppSelector(selectIsForeground) && isFocused;
+  const lastReceivedSequence =
+    messages.filter(message => message.senderRole !== role).at(-1)?.sequence ??
+    0;
+
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    dispatch(threadFocused(thread.id));
+    return () => {
+      dispatch(threadBlurred(thread.id));
+    };
+  }, [dispatch, isFocused, thread.id]);
+
+  useEffect(() => {
+    if (isVisible && lastReceivedSequence > getReadSequence(thread, role)) {
+      dispatch(markThreadRead(thread, role, lastReceivedSequence));
+    }
+  }, [dispatch, isVisible, lastReceivedSequence, role, thread]);
+}

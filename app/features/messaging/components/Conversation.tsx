@@ -1,0 +1,126 @@
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useHeaderHeight } from '@react-navigation/elements';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  getParticipantName,
+  useMessages,
+  useReadTracking,
+  useRole,
+} from '@app/data/messaging';
+import {
+  getThreadAccess,
+  isReplyOverdue,
+  type Thread,
+} from '@app/domain/threads';
+import { spacing, useTheme } from '@app/theme';
+
+import { useThreadActions } from '../hooks/useThreadActions';
+import { buildTimeline } from '../timeline';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { PlaceholderBubbles } from './PlaceholderBubbles';
+import { QueryPlaceholder } from './QueryPlaceholder';
+import { StaleDataBanner } from './StaleDataBanner';
+import { ThreadHeaderCard } from './ThreadHeaderCard';
+import { ThreadNotice } from './ThreadNotice';
+
+export function Conversation({ thread }: { thread: Thread }) {
+  const { t } = useTranslation('messaging', { keyPrefix: 'thread' });
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const headerHeight = useHeaderHeight();
+  const role = useRole();
+  const { askAnotherBusiness, unblock } = useThreadActions(thread);
+  const { messages, queue, query } = useMessages(thread.id);
+  useReadTracking(thread, messages, useIsFocused());
+
+  const entries = useMemo(
+    () => buildTimeline(thread, role, messages, queue),
+    [thread, role, messages, queue],
+  );
+  const participantName = getParticipantName(thread, role);
+  const access = getThreadAccess(thread, role);
+  const ownerAction = role === 'owner' ? askAnotherBusiness : undefined;
+  const isOverdue =
+    role === 'owner' && access === 'open' && isReplyOverdue(thread, Date.now());
+
+  return (
+    // The keyboard covers the bottom inset, which the footer has as padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight - insets.bottom}
+      style={styles.fill}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.header}
+        contentContainerStyle={styles.headerContent}
+      >
+        {entries.length > 0 && <StaleDataBanner query={query} />}
+        {thread.itemSnapshot && (
+          <ThreadHeaderCard thread={thread} snapshot={thread.itemSnapshot} />
+        )}
+      </ScrollView>
+      {entries.length > 0 || query.isSuccess ? (
+        <MessageList
+          entries={entries}
+          participantName={participantName}
+          query={query}
+          footer={
+            isOverdue ? (
+              <ThreadNotice message={t('noReply')} action={ownerAction} />
+            ) : null
+          }
+        />
+      ) : (
+        <ScrollView
+          style={styles.fill}
+          contentContainerStyle={styles.placeholder}
+        >
+          <QueryPlaceholder
+            query={query}
+            loadingContent={<PlaceholderBubbles />}
+          />
+        </ScrollView>
+      )}
+      <View
+        style={[
+          styles.footer,
+          {
+            backgroundColor: colors.card,
+            paddingBottom: insets.bottom + spacing.sm,
+          },
+        ]}
+      >
+        {access === 'open' ? (
+          <Composer threadId={thread.id} />
+        ) : (
+          <ThreadNotice
+            message={t(`access.${access}`, { name: participantName })}
+            action={access === 'blockedBySelf' ? unblock : ownerAction}
+          />
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // At large text sizes the header scrolls, so that messages keep their room.
+  header: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '50%',
+    marginBottom: -spacing.md,
+  },
+  headerContent: { paddingTop: spacing.xs },
+  placeholder: { flexGrow: 1 },
+  footer: { paddingTop: spacing.sm },
+});

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { v4 as generateUuid } from 'uuid';
+
+import { useAppDispatch } from '@app/data/hooks';
+import { enqueueMessage } from '@app/data/messaging';
+import { useUser } from '@app/data/session';
+import type { Business } from '@app/domain/businesses';
+import type { InventoryEntry } from '@app/domain/inventoryList';
+import { buildRequestBody, createItemSnapshot } from '@app/domain/threads';
+
+import type { RequestValues } from '../forms/requestForm';
+import { getNewPhone } from '../forms/sharingForm';
+
+interface RequestSender {
+  threadId: string;
+  sendRequest: (entry: InventoryEntry, values: RequestValues) => Promise<void>;
+}
+
+export function useSendRequest(business: Business): RequestSender {
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  // The ids last as long as the form, so a second submit repeats the first.
+  const [threadId] = useState(() => generateUuid());
+  const [messageId] = useState(() => generateUuid());
+
+  function sendRequest(
+    { item, warrantyStatus }: InventoryEntry,
+    values: RequestValues,
+  ): Promise<void> {
+    const { issue, notes, photos, includeSerial, sharePhone, shareEmail } =
+      values;
+    return dispatch(
+      enqueueMessage({
+        id: messageId,
+        threadId,
+        body: buildRequestBody(issue, notes),
+        photos,
+        request: {
+          businessName: business.name,
+          newPhone: getNewPhone(values, user),
+          body: {
+            businessId: business.id,
+            itemId: item.id,
+            itemSnapshot: createItemSnapshot(item, {
+              warrantyStatus,
+              issue,
+              includeSerial,
+            }),
+            includeSerial,
+            sharePhone,
+            shareEmail,
+          },
+        },
+      }),
+    );
+  }
+
+  return { threadId, sendRequest };
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { getParticipantName, useRole, useThread } from '@app/data/messaging';
+import type { ScreenProps } from '@app/routes';
+import { useScreenHeader } from '@app/ui';
+
+import { Conversation } from '../components/Conversation';
+import { PlaceholderBubbles } from '../components/PlaceholderBubbles';
+import { QueryPlaceholder } from '../components/QueryPlaceholder';
+import { ThreadMenuButton } from '../components/ThreadMenuButton';
+
+export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
+  const { t } = useTranslation('messaging');
+  const role = useRole();
+  const { thread, isPending, query } = useThread(route.params.threadId);
+
+  useScreenHeader({
+    title: thread ? getParticipantName(thread, role) : t('thread.title'),
+    headerRight: thread && (
+      <ThreadMenuButton thread={thread} isPending={isPending} />
+    ),
+  });
+
+  return thread ? (
+    // A notification can replace threadId on the mounted screen.
+    <Conversation key={thread.id} thread={thread} />
+  ) : (
+    <QueryPlaceholder query={query} loadingContent={<PlaceholderBubbles />} />
+  );
+}

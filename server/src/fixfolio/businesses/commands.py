@@ -7,6 +7,7 @@ import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.businesses import invites, postcode_loader, service, staff
+from fixfolio.businesses.importing import importer
 from fixfolio.businesses.models import Business
 from fixfolio.businesses.postcode_loader import PostcodeRow
 from fixfolio.core.database import run_with_database
@@ -33,6 +34,27 @@ def load_postcodes(
     rows = _report_progress(postcode_loader.parse_postcode_rows(content), content.count("\n"))
     row_count = run_with_database(lambda db: postcode_loader.replace_postcodes(db, rows))
     typer.echo(f"Loaded {row_count:,} postcodes.")
+
+
+@commands.command()
+def import_businesses(
+    file: Annotated[
+        Path,
+        typer.Argument(
+            exists=True, dir_okay=False, help="A CSV or XLSX table, or OpenStreetMap GeoJSON."
+        ),
+    ],
+    dry_run: Annotated[bool, typer.Option("--dry-run", help="Report, but save nothing.")] = False,
+) -> None:
+    """Create and update listings from a file. Listings that have staff are left unchanged."""
+    report = run_with_database(
+        lambda db: importer.import_businesses(db, file.name, file.read_bytes(), dry_run=dry_run)
+    )
+    for line in report.lines:
+        typer.echo(line)
+    typer.echo(report.format_summary())
+    if dry_run:
+        typer.echo("Dry run: nothing was saved.")
 
 
 @commands.command()

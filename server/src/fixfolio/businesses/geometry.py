@@ -26,7 +26,7 @@ class Position(NamedTuple):
 class Cube(UserDefinedType[str]):
     cache_ok = True
 
-    def get_col_spec(self) -> str:
+    def get_col_spec(self, **_options: object) -> str:
         return "CUBE"
 
 

@@ -40,19 +40,19 @@ class Business(Base):
     unit_vector: Mapped[str] = mapped_column(
         Cube, Computed(UNIT_VECTOR_SQL, persisted=True), deferred=True
     )
-    postcode: Mapped[str] = mapped_column(server_default="")
-    address: Mapped[str] = mapped_column(server_default="")
-    hours_text: Mapped[str] = mapped_column(server_default="")
-    description: Mapped[str] = mapped_column(server_default="")
+    postcode: Mapped[str] = mapped_column(default="", server_default="")
+    address: Mapped[str] = mapped_column(default="", server_default="")
+    hours_text: Mapped[str] = mapped_column(default="", server_default="")
+    description: Mapped[str] = mapped_column(default="", server_default="")
     phone: Mapped[str | None]
     website: Mapped[str | None]
-    is_independent: Mapped[bool] = mapped_column(server_default=true())
+    is_independent: Mapped[bool] = mapped_column(default=True, server_default=true())
     is_paused: Mapped[bool] = mapped_column(server_default=false())
     active: Mapped[bool] = mapped_column(server_default=true())
     # Set by deactivate-business. Neither an import nor an invite activates such a listing.
     deactivated_at: Mapped[datetime | None]
-    # The id in the imported data set, such as OpenStreetMap's "node/123".
-    source_id: Mapped[str | None] = mapped_column(unique=True)
+    # Identifies the imported row, also after staff have renamed or moved the listing.
+    import_key: Mapped[str | None] = mapped_column(unique=True)
 
     @declared_attr
     @classmethod

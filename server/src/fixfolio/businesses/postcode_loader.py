@@ -65,7 +65,7 @@ def _parse_postcode_row(cells: list[str]) -> PostcodeRow:
     if len(cells) != len(COLUMN_NAMES):
         raise ValueError(f"row must have {len(COLUMN_NAMES)} cells, got {len(cells)}")
     postcode, lat, lng = normalize_postcode(cells[0]), float(cells[1]), float(cells[2])
-    if postcode is None or " " not in postcode:
+    if " " not in postcode:
         raise ValueError(f"postcode must be a full UK postcode, got {cells[0]!r}")
     if not (-90 <= lat <= 90 and -180 <= lng <= 180):
         raise ValueError(f"lat and lng must be WGS84 degrees, got {lat} and {lng}")

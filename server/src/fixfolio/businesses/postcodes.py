@@ -14,25 +14,28 @@ _COMPACT_POSTCODE = re.compile(rf"({_OUTWARD_CODE})([0-9][A-Z]{{2}})?")
 _MAX_CHARACTER = "~"
 
 
-def normalize_postcode(text: str) -> str | None:
-    """Return `text` as "EC1A 1BB", "EC1A 1" or "EC1A", or None if it has none of these forms."""
+def normalize_postcode(text: str) -> str:
+    """Return `text` in the form "EC1A 1BB", "EC1A 1" or "EC1A", or raise ValueError."""
     parts = text.upper().split()
     # The space is significant here: "LS1 4" is a sector of LS1, and LS14 is another district.
     if _SECTOR.fullmatch(sector := " ".join(parts)):
         return sector
     match = _COMPACT_POSTCODE.fullmatch("".join(parts))
-    return " ".join(filter(None, match.groups())) if match else None
+    if match is None:
+        raise ValueError(f"postcode must be a UK postcode, got {text!r}")
+    return " ".join(filter(None, match.groups()))
 
 
 async def resolve_postcode(db: AsyncSession, text: str) -> tuple[str, Position]:
     """Return the normalized postcode and its position, or that of its sector or outward code."""
-    postcode = normalize_postcode(text)
-    if postcode is None:
-        raise PostcodeNotFoundError(f"postcode must be a UK postcode, got {text!r}")
+    try:
+        postcode = normalize_postcode(text)
+    except ValueError as error:
+        raise PostcodeNotFoundError(str(error)) from error
     for first_prefix, last_prefix in _list_prefix_ranges(postcode):
         result = await db.execute(
             select(func.avg(Postcode.lat), func.avg(Postcode.lng)).where(
-                Postcode.code.between(first_prefix, last_prefix + _MAX_CHARACTER)
+                Postcode.code >= first_prefix, Postcode.code < last_prefix + _MAX_CHARACTER
             )
         )
         lat, lng = result.one()

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fixfolio.accounts.models import User
 from fixfolio.businesses.errors import BusinessNotFoundError
 from fixfolio.businesses.models import Business
-from fixfolio.businesses.postcodes import normalize_postcode, resolve_postcode
+from fixfolio.businesses.postcodes import resolve_postcode
 from fixfolio.businesses.schemas import BusinessUpdate
 
 
@@ -29,7 +29,7 @@ async def update_business(
     db: AsyncSession, staff: User, business_id: UUID, update: BusinessUpdate
 ) -> Business:
     business = await get_business(db, business_id, Business.id == staff.business_id)
-    if "postcode" in update.model_fields_set:
+    if "postcode" in update.model_fields_set and update.postcode != business.postcode:
         await _change_postcode(db, business, update.postcode)
     changes = update.model_dump(exclude_unset=True, exclude={"postcode"}, by_alias=False)
     for field_name, value in changes.items():
@@ -47,6 +47,8 @@ async def set_business_active(db: AsyncSession, business_id: UUID, *, active: bo
 
 
 async def _change_postcode(db: AsyncSession, business: Business, text: str) -> None:
+    postcode, position = await resolve_postcode(db, text)
     # An unchanged postcode keeps the stored position, which may be more precise than its centre.
-    if (normalize_postcode(text) or text) != business.postcode:
-        business.postcode, (business.lat, business.lng) = await resolve_postcode(db, text)
+    if postcode != business.postcode:
+        business.postcode = postcode
+        business.lat, business.lng = position

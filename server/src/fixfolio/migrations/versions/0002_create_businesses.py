@@ -35,7 +35,7 @@ def upgrade() -> None:
         sa.Column("is_paused", sa.Boolean, nullable=False, server_default="f"),
         sa.Column("active", sa.Boolean, nullable=False, server_default="t"),
         sa.Column("deactivated_at", sa.DateTime(timezone=True)),
-        sa.Column("source_id", sa.Text, unique=True),
+        sa.Column("import_key", sa.Text, unique=True),
     )
     op.create_index(
         "ix_businesses_name",

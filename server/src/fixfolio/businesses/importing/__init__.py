@@ -1,0 +1,1 @@
+"""Imports listings from a table or from OpenStreetMap GeoJSON."""

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCode, getErrorMessage } from '@app/api/errors';
+import { OfflineBanner } from '@app/components/network';
+import type { Business } from '@app/domain/businesses';
+import { EmptyState, ErrorState, PlaceholderRows } from '@app/ui';
+
+import { formatAge } from '../format';
+import { OfflineState } from './OfflineState';
+
+interface BusinessQueryViewProps {
+  query: UseQueryResult<Business>;
+  children: (business: Business) => ReactNode;
+}
+
+/** Renders children with the loaded business, or the reason why there is none. */
+export function BusinessQueryView({ query, children }: BusinessQueryViewProps) {
+  const { t } = useTranslation('businesses', { keyPrefix: 'profile' });
+  const navigation = useNavigation();
+
+  // Checked first, because the cache may still hold the removed business.
+  if (getErrorCode(query.error) === 'business_not_found') {
+    return (
+      <EmptyState
+        icons={[{ icon: 'store-off-outline', color: 'gray' }]}
+        title={t('removedTitle')}
+        message={t('removedMessage')}
+        action={{ label: t('goBack'), onPress: () => navigation.goBack() }}
+      />
+    );
+  }
+  if (query.data) {
+    return (
+      <>
+        <OfflineBanner
+          message={t('offline', { age: formatAge(query.dataUpdatedAt) })}
+        />
+        {children(query.data)}
+      </>
+    );
+  }
+  if (query.isPaused) {
+    return <OfflineState message={t('offlineMessage')} />;
+  }
+  if (query.isError) {
+    return (
+      <ErrorState
+        message={getErrorMessage(query.error)}
+        onRetry={query.refetch}
+      />
+    );
+  }
+  return <PlaceholderRows />;
+}

@@ -1,0 +1,85 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type SearchFilter,
+  type SearchOrigin,
+  usePostcodeLookup,
+} from '@app/data/businesses';
+import { selectIsForeground } from '@app/data/deviceSlice';
+import { useAppSelector } from '@app/data/hooks';
+import { usePlatformServices } from '@app/platform';
+import { Button, Illustration, ScrollScreen, Section, Text } from '@app/ui';
+
+import { useDeviceOrigin } from '../hooks/useDeviceOrigin';
+import { LocationFailureBanner } from './LocationFailureBanner';
+import { PostcodeForm } from './PostcodeForm';
+
+interface OriginPromptProps {
+  filter: SearchFilter;
+  onOriginChange: (origin: SearchOrigin) => void;
+}
+
+const ILLUSTRATION_ICONS = [
+  { icon: 'map-marker-outline', color: 'blue' },
+  { icon: 'storefront-outline', color: 'green' },
+  { icon: 'wrench-outline', color: 'orange' },
+] as const;
+
+export function OriginPrompt({ filter, onOriginChange }: OriginPromptProps) {
+  const { t } = useTranslation('businesses');
+  const { permissions } = usePlatformServices();
+  const lookUpPostcode = usePostcodeLookup();
+  const { locateDevice, isLocating, failure } = useDeviceOrigin(onOriginChange);
+  const isForeground = useAppSelector(selectIsForeground);
+
+  // Only the `denied` status opens a system dialog, which waits until the user has read the reason.
+  const locateWithoutDialog = useEffectEvent(async () => {
+    if (!isLocating && (await permissions.check('location')) !== 'denied') {
+      locateDevice();
+    }
+  });
+
+  useEffect(() => {
+    if (isForeground) {
+      locateWithoutDialog();
+    }
+  }, [isForeground]);
+
+  async function handlePostcodeSubmit(postcode: string) {
+    onOriginChange(await lookUpPostcode(postcode, filter));
+  }
+
+  const locationButton = (
+    <Section>
+      <Button
+        label={t('origin.useLocation')}
+        icon="crosshairs-gps"
+        variant={failure ? 'plain' : 'filled'}
+        isBusy={isLocating}
+        onPress={locateDevice}
+      />
+    </Section>
+  );
+
+  return (
+    <ScrollScreen title={t('findRepair.title')} hasLargeTitle>
+      {failure && <LocationFailureBanner failure={failure} />}
+      <Section>
+        <Illustration icons={ILLUSTRATION_ICONS} />
+        <Text role="heading" variant="title" isCentered>
+          {t('origin.title')}
+        </Text>
+        <Text variant="callout" color="secondaryText" isCentered>
+          {t(failure ? 'origin.postcodeMessage' : 'origin.message')}
+        </Text>
+      </Section>
+      {!failure && locationButton}
+      <PostcodeForm
+        isPrimary={failure !== undefined}
+        onSubmit={handlePostcodeSubmit}
+      />
+      {failure && failure !== 'blocked' && locationButton}
+    </ScrollScreen>
+  );
+}

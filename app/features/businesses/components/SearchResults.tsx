@@ -1,0 +1,115 @@
+import { useRef, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+
+import { type BusinessSearch, useNearbyBusinesses } from '@app/data/businesses';
+import { useIsOnline } from '@app/data/hooks';
+import type { NearbyBusiness } from '@app/domain/businesses';
+import { CardCell, ListScreen, SectionHeader } from '@app/ui';
+
+import { BusinessRow } from './BusinessRow';
+import { CategoryPicker } from './CategoryPicker';
+import { DeviceOriginRefresher } from './DeviceOriginRefresher';
+import { ResultsAgeBanner } from './ResultsAgeBanner';
+import { ResultsFooter } from './ResultsFooter';
+import { ResultsMap } from './ResultsMap';
+import { ResultsPlaceholder } from './ResultsPlaceholder';
+import { SearchBar } from './SearchBar';
+
+interface SearchResultsProps {
+  search: BusinessSearch;
+  onSearchChange: (changes: Partial<BusinessSearch>) => void;
+  onBusinessPress: (business: NearbyBusiness) => void;
+}
+
+export function SearchResults({
+  search,
+  onSearchChange,
+  onBusinessPress,
+}: SearchResultsProps) {
+  const { t } = useTranslation('businesses');
+  const listRef = useRef<FlashListRef<NearbyBusiness>>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const isOnline = useIsOnline();
+  const query = useNearbyBusinesses(search);
+  const businesses = query.data?.businesses ?? [];
+  const loadedCount = businesses.length;
+  const sectionProps = { search, query, onSearchChange };
+
+  function handlePinPress(businessId: string) {
+    setSelectedId(businessId);
+    const index = businesses.findIndex(({ id }) => id === businessId);
+    // Aligning the row with the bottom edge keeps most of the map in view.
+    listRef.current?.scrollToIndex({ index, viewPosition: 1, animated: true });
+  }
+
+  function handleEndReached() {
+    if (query.hasNextPage && !query.isFetchingNextPage) {
+      query.fetchNextPage();
+    }
+  }
+
+  async function handleRefresh() {
+    // Offline, a refetch stays pending until the connection returns.
+    if (isOnline) {
+      await query.refetch();
+    }
+  }
+
+  const header = (
+    <>
+      <SearchBar search={search} />
+      <CategoryPicker
+        value={search.category}
+        onChange={category => onSearchChange({ category })}
+      />
+      {search.origin.type === 'device' && <DeviceOriginRefresher />}
+      {query.data && <ResultsAgeBanner query={query} />}
+      {(loadedCount > 0 || query.isLoading) && (
+        <>
+          <ResultsMap
+            origin={query.data?.origin}
+            businesses={businesses}
+            category={search.category}
+            selectedPinId={selectedId}
+            onPinPress={handlePinPress}
+          />
+          <SectionHeader
+            title={t('results.title')}
+            detail={
+              query.hasNextPage
+                ? t('results.partialCount', { loadedCount })
+                : loadedCount || undefined
+            }
+          />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <ListScreen
+      ref={listRef}
+      title={t('findRepair.title')}
+      hasLargeTitle
+      data={businesses}
+      keyExtractor={business => business.id}
+      renderItem={({ item: business, index }) => (
+        <CardCell isFirst={index === 0} isLast={index === loadedCount - 1}>
+          <BusinessRow
+            business={business}
+            isSelected={business.id === selectedId}
+            onPress={() => onBusinessPress(business)}
+          />
+        </CardCell>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<ResultsPlaceholder {...sectionProps} />}
+      ListFooterComponent={
+        loadedCount > 0 ? <ResultsFooter {...sectionProps} /> : null
+      }
+      onEndReached={handleEndReached}
+      onRefresh={handleRefresh}
+    />
+  );
+}

@@ -3,14 +3,13 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories.messaging import create_empty_thread
 from tests.support.sockets import build_send_frame
 from tests.support.threads import get_messages, get_thread
 
 
 @pytest.fixture
-async def thread_id(db, owner, staff):
-    return await create_empty_thread(db, owner.user, staff.user.business_id)
+def thread_id(empty_thread_id):
+    return empty_thread_id
 
 
 async def test_ack_holds_stored_message(owner, owner_socket, thread_id):

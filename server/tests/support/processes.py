@@ -41,13 +41,13 @@ class ApiProcess:
 
 
 @asynccontextmanager
-async def run_api_process(**environment):
+async def run_api_process(*, log_level="warning", **environment):
     """Serve the API with uvicorn on a free loopback port, and yield once it is healthy."""
     port = find_free_port()
     arguments = (
         *("-m", "uvicorn", "--factory", "fixfolio.main:create_app"),
         *("--host", "127.0.0.1", "--port", port),
-        *("--ws-per-message-deflate", "false", "--log-level", "warning"),
+        *("--ws-per-message-deflate", "false", "--log-level", log_level),
     )
     with run_python_process(*arguments, **environment) as process:
         api = ApiProcess(process, port)

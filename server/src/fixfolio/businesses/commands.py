@@ -33,7 +33,7 @@ def load_postcodes(
     content = postcode_loader.read_postcode_file(file or postcode_loader.BUNDLED_POSTCODE_FILE)
     rows = _report_progress(postcode_loader.parse_postcode_rows(content), content.count("\n"))
     row_count = run_with_database(lambda db: postcode_loader.replace_postcodes(db, rows))
-    typer.echo(f"Loaded {row_count:,} postcodes.")
+    typer.echo(f"Postcodes loaded: {row_count:,}")
 
 
 @commands.command()

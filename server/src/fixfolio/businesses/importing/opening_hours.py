@@ -17,7 +17,7 @@ _DAY = f"(?:{'|'.join(DAY_NAMES)})"
 _TIME_RANGE = r"\d{1,2}:\d\d ?- ?\d{1,2}:\d\d"
 _RULE = re.compile(
     rf"(?:(?P<days>{_DAY}(?: ?[-,] ?{_DAY})*):? ?)?"
-    rf"(?:(?P<times>{_TIME_RANGE}(?:, ?{_TIME_RANGE})*)|off|closed)"
+    rf"(?P<times>{_TIME_RANGE}(?:, ?{_TIME_RANGE})*|off|closed|)"
 )
 # A comma separates rules only between a time and a day: it also lists days and time ranges.
 _RULE_SEPARATOR = re.compile(rf"[;\n]|(?:(?<=:\d\d)|(?<=off)), ?(?={_DAY}\b)")
@@ -36,5 +36,5 @@ def _format_rule(rule: str) -> str:
     if match is None:
         return rule
     days = re.sub(_DAY, lambda day: DAY_NAMES[day[0]], match["days"] or "Mo-Su")
-    times = re.sub(r"\b0(?=\d:)", "", match["times"] or "closed")
-    return re.sub(" ?, ?", ", ", re.sub(" ?- ?", "–", f"{days} {times}"))
+    times = re.sub(r"\b0(?=\d:)", "", match["times"]).replace("off", "closed")
+    return re.sub(" ?, ?", ", ", re.sub(" ?- ?", "–", f"{days} {times}".strip()))

@@ -26,7 +26,10 @@ export type StackParamList = {
     repairId?: string;
     business?: { id: string; name: string };
   };
-  PhotoViewer: { photoIds: string[]; initialIndex: number };
+  PhotoViewer: {
+    photos: { id: string; fileName?: string }[];
+    initialIndex: number;
+  };
   SyncStatus: undefined;
 
   FindRepair: RequestContext | undefined;
@@ -36,7 +39,7 @@ export type StackParamList = {
   ListingForm: undefined;
 
   ComposeRequest: RequestContext & { businessId: string };
-  ItemPicker: { selectedItemId?: string } | undefined;
+  ItemPicker: { businessId: string; selectedItemId?: string };
   Messages: undefined;
   Thread: { threadId: string };
   ThreadSharing: { threadId: string };

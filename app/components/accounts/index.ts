@@ -1,0 +1,8 @@
+export {
+  codeInputProps,
+  codeSchema,
+  displayNameInputProps,
+  displayNameSchema,
+  emailInputProps,
+  emailSchema,
+} from './accountFields';

@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { getErrorMessage } from '@app/api/errors';
+import { codeInputProps, codeSchema } from '@app/components/accounts';
+import { useAppDispatch } from '@app/data/hooks';
+import { requestSignInCode, verifySignInCode } from '@app/data/session';
+import type { ScreenProps } from '@app/routes';
+import {
+  Button,
+  FormCard,
+  IconTile,
+  Section,
+  TextField,
+  useSnackbar,
+} from '@app/ui';
+
+import { AuthLayout } from '../components/AuthLayout';
+
+const formSchema = z.object({ code: codeSchema });
+
+export function VerifyCodeScreen({
+  navigation,
+  route,
+}: ScreenProps<'VerifyCode'>) {
+  const { email } = route.params;
+  const { t } = useTranslation('auth', { keyPrefix: 'verifyCode' });
+  const dispatch = useAppDispatch();
+  const showSnackbar = useSnackbar();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { code: '' },
+  });
+  const { isSubmitting } = form.formState;
+
+  function showError(error: unknown) {
+    form.setError('code', { message: getErrorMessage(error) });
+  }
+
+  const resendMutation = useMutation({
+    mutationFn: () => dispatch(requestSignInCode(email)),
+    onSuccess: () => {
+      form.reset();
+      showSnackbar(t('resent'));
+    },
+    onError: showError,
+  });
+
+  const handleSubmit = form.handleSubmit(({ code }) =>
+    dispatch(verifySignInCode({ email, code })).catch(showError),
+  );
+
+  function handleCodeChange(code: string) {
+    form.setValue('code', code);
+    form.clearErrors();
+    if (codeSchema.safeParse(code).success && !isSubmitting) {
+      handleSubmit();
+    }
+  }
+
+  return (
+    <AuthLayout
+      illustration={<IconTile icon="email-outline" color="blue" size={76} />}
+      title={t('title')}
+      message={t('message', { email })}
+    >
+      <FormCard control={form.control} fieldNames={['code']}>
+        <TextField
+          control={form.control}
+          name="code"
+          onChangeText={handleCodeChange}
+          {...codeInputProps}
+        />
+      </FormCard>
+      <Section>
+        <Button
+          label={t('submit')}
+          isBusy={isSubmitting}
+          onPress={handleSubmit}
+        />
+        <Button
+          variant="plain"
+          size="small"
+          label={t('resend')}
+          isBusy={resendMutation.isPending}
+          onPress={resendMutation.mutate}
+        />
+        <Button
+          variant="plain"
+          size="small"
+          label={t('changeEmail')}
+          onPress={navigation.goBack}
+        />
+      </Section>
+    </AuthLayout>
+  );
+}

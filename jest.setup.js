@@ -1,8 +1,7 @@
 import '@shopify/flash-list/jestSetup';
+import '@app/i18n';
 
 import { configure } from '@testing-library/react-native';
-
-import '@app/i18n';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

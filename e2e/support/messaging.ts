@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { createOwner } from './accounts';
+import { fillField, openTab, pickFiles, pressButton } from './actions';
+
+export const BUSINESS_NAME = 'Holborn Laptop Clinic';
+export const BUSINESS_LOGIN = 'holborn-laptop-clinic@example.com';
+
+/** The unique name tells this owner's thread from the others in the business's inbox. */
+export async function createLaptopOwner() {
+  const owner = await createOwner({
+    items: [{ name: 'Laptop', category: 'computer', brand: 'Lenovo', modelNumber: 'X13', serialNumber: 'PF-4K2L9', purchaseDate: '2024-03-01' }],
+  });
+  const displayName = `Sam ${randomUUID().slice(0, 4)}`;
+  await owner.api.PATCH('/account', { body: { displayName, phone: '+447400123456' } });
+  return { ...owner, displayName };
+}
+
+export async function openComposeRequest(page: Page): Promise<void> {
+  await openTab(page, 'Find repair');
+  await fillField(page, 'Postcode', 'sw1a1aa');
+  await pressButton(page, 'Search');
+  await page.getByRole('radio', { name: 'Computers' }).click();
+  await pressButton(page, new RegExp(`^${BUSINESS_NAME}`));
+  await pressButton(page, 'Message');
+  await page.getByRole('heading', { name: 'Repair request' }).waitFor();
+}
+
+export async function attachPhotos(page: Page, photoCount: number): Promise<void> {
+  await pressButton(page, 'Add photo');
+  await pickFiles(page, 'Choose from library', Array(photoCount).fill('dev/seed/pictures/laptop.jpg'));
+  await page.getByRole('button', { name: `Remove photo ${photoCount}` }).waitFor();
+}
+
+export async function sendRequest(page: Page, issue: string): Promise<void> {
+  await fillField(page, 'What’s wrong', issue);
+  await pressButton(page, 'Send');
+  await page.getByRole('textbox', { name: 'Message' }).waitFor();
+}
+
+export async function sendMessage(page: Page, body: string): Promise<void> {
+  await fillField(page, 'Message', body);
+  await pressButton(page, 'Send');
+  await page.getByLabel(`You: ${body}`, { exact: true }).waitFor();
+}

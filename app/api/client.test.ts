@@ -1,4 +1,9 @@
-import { createFakeApi, FAKE_API_URL, respondWithError } from '@test/fakeApi';
+import {
+  createFakeApi,
+  FAKE_API_URL,
+  FakeApiError,
+  respondWithError,
+} from '@test/fakeApi';
 
 import { createApiClient } from './client';
 import { getErrorMessage } from './errors';
@@ -43,6 +48,17 @@ it('rejects with the code and status of an error response', async () => {
     code: 'rate_limited',
     status: 429,
   });
+});
+
+it('reports when a rate limit ends', async () => {
+  const { client, fakeApi } = setUpClient();
+  const { response } = new FakeApiError(429, 'rate_limited');
+  response.headers.set('Retry-After', '1490');
+  fakeApi.on('get', '/account', () => response);
+
+  const message = await client.GET('/account').catch(getErrorMessage);
+
+  expect(message).toMatch(/Try again in 25 minutes/);
 });
 
 it('reports the HTML error page of a proxy as a server error', async () => {

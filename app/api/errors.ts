@@ -20,17 +20,21 @@ interface ApiErrorOptions {
   message: string;
   status?: number;
   locations?: ErrorLocation[];
+  retryAfterSeconds?: number;
 }
 
 export class ApiError extends AppError {
   /** Null when no response arrived. */
   readonly status: number | null;
   readonly locations: ErrorLocation[];
+  /** 0 when the response has no Retry-After header. */
+  readonly retryAfterSeconds: number;
 
-  constructor({ code, message, status, locations = [] }: ApiErrorOptions) {
-    super(code, message);
-    this.status = status ?? null;
-    this.locations = locations;
+  constructor(options: ApiErrorOptions) {
+    super(options.code, options.message);
+    this.status = options.status ?? null;
+    this.locations = options.locations ?? [];
+    this.retryAfterSeconds = options.retryAfterSeconds ?? 0;
   }
 }
 
@@ -51,7 +55,12 @@ export async function readApiError(response: Response): Promise<ApiError> {
 
   const { data: error } = errorBodySchema.safeParse(body);
   if (error) {
-    return new ApiError({ code: error.code, message: error.detail, status });
+    return new ApiError({
+      code: error.code,
+      message: error.detail,
+      status,
+      retryAfterSeconds: Number(response.headers.get('Retry-After')),
+    });
   }
   const { data: validation } = validationBodySchema.safeParse(body);
   return new ApiError({
@@ -79,5 +88,9 @@ export function translateErrorCode(code: string): string {
 }
 
 export function getErrorMessage(error: unknown): string {
-  return translateErrorCode(getErrorCode(error));
+  const minuteCount =
+    error instanceof ApiError ? Math.ceil(error.retryAfterSeconds / 60) : 0;
+  return minuteCount > 0 && minuteCount <= 60
+    ? i18n.t('errors:retry_after', { count: minuteCount })
+    : translateErrorCode(getErrorCode(error));
 }

@@ -18,7 +18,7 @@ const FOLDED_CHARACTER_PATTERN = /[\p{Mn}ÆĐĦŁØŒẞ‘’“”]/gu;
 
 const searchTextCache = new WeakMap<Item, string>();
 
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   // Upper case merges ß with ss, ς with σ and ı with i; lower case does not.
   return text
     .normalize('NFKD')

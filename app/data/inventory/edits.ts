@@ -20,9 +20,9 @@ import {
 /** The fields that a form edits. Without an id, saving creates a record. */
 type RecordInput<Fields> = Omit<Fields, 'id' | 'updatedAt'> & { id?: string };
 
-export type ItemInput = RecordInput<Omit<Item, 'importKey'>>;
-export type WarrantyInput = RecordInput<Omit<Warranty, 'receiptPhotoId'>>;
-export type RepairInput = RecordInput<Repair>;
+type ItemInput = RecordInput<Omit<Item, 'importKey'>>;
+type WarrantyInput = RecordInput<Omit<Warranty, 'receiptPhotoId'>>;
+type RepairInput = RecordInput<Repair>;
 
 /** Each save resolves to the record's id once it is persisted. */
 type SaveThunk = AppThunk<Promise<string>>;

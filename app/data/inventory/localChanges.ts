@@ -1,4 +1,4 @@
-import { AppError } from '@app/api/errors';
+import { AppError, getErrorCode } from '@app/api/errors';
 import { copyPhoto, removePhotoFiles } from '@app/data/photos/files';
 import { getPhotoFileName } from '@app/data/photos/paths';
 import type { AppThunk, RootState } from '@app/data/types';
@@ -127,7 +127,10 @@ export function saveRecord(
       }
       await dispatch(commitChanges(scope, getChanges));
     } catch (error) {
-      await dispatch(removePhotoFiles(copiedPhotos));
+      // Any other error can follow the write, whose records need their files.
+      if (['storage_failed', 'record_deleted'].includes(getErrorCode(error))) {
+        await dispatch(removePhotoFiles(copiedPhotos));
+      }
       throw error;
     }
     dispatch(inventoryEdited());

@@ -1,7 +1,9 @@
 import { buildItem, buildUser } from '@test/factories/records';
+import { pickPhotos } from '@test/pickPhotos';
 import { startTestStore } from '@test/store';
 import { waitForSync } from '@test/waitForState';
 
+import { saveItem } from './edits';
 import { selectInventoryRecords } from './selectors';
 
 const UNREADABLE_KEY = `users/${buildUser().id}/records/item/unreadable`;
@@ -41,4 +43,19 @@ it('pulls from cursor 0 to recover an unreadable record', async () => {
   expect(api.getRequests('get', '/sync').at(-1)?.query).toEqual({
     cursor: '0',
   });
+});
+
+it('keeps the file of a photo whose save fails after the write', async () => {
+  const testStore = await startTestStore({ isOnline: false });
+  const { services, store } = testStore;
+  const photos = await pickPhotos(testStore);
+  jest
+    .spyOn(services.keyValueStorage, 'removeMany')
+    .mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await expect(store.dispatch(saveItem({ item, photos }))).rejects.toThrow();
+
+  expect(services.files.listAllPaths()).toContainEqual(
+    expect.stringContaining('/photos/'),
+  );
 });

@@ -1,5 +1,4 @@
-import { getAuthHeaders } from '@app/api/client';
-import { ApiError, createNetworkError } from '@app/api/errors';
+import { downloadFile } from '@app/data/downloadFile';
 import type { AppThunk } from '@app/data/types';
 import type { UserScope } from '@app/data/userScope';
 import type { FilePath } from '@app/platform';
@@ -24,29 +23,15 @@ function downloadPhoto(
   photoId: string,
   size: PhotoSize,
 ): AppThunk<Promise<FilePath>> {
-  return (_dispatch, _getState, { apiUrl, services: { files } }) => {
+  return (dispatch, _getState, { services }) => {
     const isThumbnail = size === 'thumbnail';
     const getFileName = isThumbnail ? getThumbnailFileName : getPhotoFileName;
     const destination = getUserFilePath(scope, getFileName(photoId));
-    const url = `${apiUrl}/photos/${photoId}?size=${size}`;
+    const apiPath = `/photos/${photoId}?size=${size}`;
 
     return scope.runExclusive(destination, async () => {
-      if (await files.exists(destination)) {
-        return destination;
-      }
-      const { status } = await files
-        .download({ url, headers: getAuthHeaders(scope.token), destination })
-        .catch(error => Promise.reject(createNetworkError(error)));
-      if (scope.signal.aborted) {
-        // The session ended meanwhile, so the wipe may have missed this file.
-        await files.remove(destination);
-      }
-      if (status !== 200) {
-        throw new ApiError({
-          code: status === 404 ? 'photo_not_found' : 'server_error',
-          message: `Download of photo ${photoId} failed with status ${status}`,
-          status,
-        });
+      if (!(await services.files.exists(destination))) {
+        await dispatch(downloadFile(scope, apiPath, destination));
       }
       return destination;
     });

@@ -1,4 +1,6 @@
 import { deleteRecord } from '@app/data/inventory';
+import { signOut } from '@app/data/session';
+import { createDeferredHandler } from '@test/deferredHandler';
 import { buildPhoto } from '@test/factories/records';
 import { pickPhotos } from '@test/pickPhotos';
 import { startTestStore } from '@test/store';
@@ -44,7 +46,21 @@ it('reports a photo that another device has not uploaded yet', async () => {
 
   await expect(
     store.dispatch(resolvePhotoPath(photo, 'full')),
-  ).rejects.toMatchObject({ code: 'photo_not_found' });
+  ).rejects.toMatchObject({ code: 'not_found' });
+});
+
+it('leaves no file from a download that finishes after sign-out', async () => {
+  const { api, services, store } = await startTestStore();
+  const download = createDeferredHandler<Response>();
+  api.on('get', '/photos/{id}', download.handleRequest);
+  const path = store.dispatch(resolvePhotoPath(photo, 'full'));
+  await download.requested;
+  await store.dispatch(signOut());
+
+  download.respond(new Response('JPEG'));
+  await path;
+
+  expect(services.files.listAllPaths()).toEqual([]);
 });
 
 it('shares the full photo when only its thumbnail is local', async () => {

@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from fixfolio.inventory.schemas import MAX_PUSH_RECORD_COUNT
+
 EARLIER_TIME = "2025-06-01T11:00:00Z"
 BASE_TIME = "2025-06-01T12:00:00Z"
 LATER_TIME = "2025-06-01T13:00:00Z"
@@ -77,6 +79,11 @@ def build_deletion(record_type, record):
 async def push_changes(client, **changes):
     response = await client.put("/sync", json=changes)
     return response.raise_for_status().json()
+
+
+async def push_items_in_batches(client, items):
+    for offset in range(0, len(items), MAX_PUSH_RECORD_COUNT):
+        await push_changes(client, items=items[offset : offset + MAX_PUSH_RECORD_COUNT])
 
 
 async def pull_changes(client, cursor=0):

@@ -1,16 +1,24 @@
 """Reads and writes that are the same for every record type."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, func, literal, select
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from fixfolio.inventory.models import Item, Photo, RecordModel, Repair, SyncState, Warranty
+from fixfolio.inventory.models import (
+    Item,
+    Photo,
+    RecordModel,
+    Repair,
+    RevisionedModel,
+    SyncState,
+    Warranty,
+)
 from fixfolio.inventory.schemas import (
     ItemRecord,
     PhotoRecord,
@@ -46,13 +54,16 @@ COLLECTIONS: dict[RecordType, RecordCollection[SyncRecord]] = {
 }
 
 
+def match_ids(column: InstrumentedAttribute[Any], ids: Sequence[UUID]) -> ColumnElement[bool]:
+    # Unlike IN, one array parameter keeps the SQL text, and so the prepared statement, constant.
+    return column == any_(literal(ids, ARRAY(Uuid)))
+
+
 def match_keys(
     column: InstrumentedAttribute[Any], record_type: RecordType, keys: Collection[RecordKey]
 ) -> ColumnElement[bool]:
     """Build the condition that `column` holds the id of one of the `keys` of `record_type`."""
-    # Unlike IN, one array parameter keeps the SQL text, and so the prepared statement, constant.
-    ids = [key.id for key in keys if key.type is record_type]
-    return column == any_(literal(ids, ARRAY(Uuid)))
+    return match_ids(column, [key.id for key in keys if key.type is record_type])
 
 
 async def load_records(
@@ -60,9 +71,7 @@ async def load_records(
     collection: RecordCollection[RecordT_co],
     owner_id: UUID,
     condition: ColumnElement[bool],
-    *,
     order_by: Sequence[SQLColumnExpression[Any]] = (),
-    limit: int | None = None,
 ) -> list[RecordT_co]:
     model, field_names = collection.model, list(collection.schema.model_fields)
     # Columns load about twice as fast as ORM instances.
@@ -70,7 +79,6 @@ async def load_records(
         select(*(getattr(model, name) for name in field_names))
         .where(model.owner_id == owner_id, condition)
         .order_by(*order_by)
-        .limit(limit)
     )
     return [
         collection.schema.model_validate(dict(zip(field_names, row, strict=True))) for row in rows
@@ -78,20 +86,28 @@ async def load_records(
 
 
 async def upsert_records(
-    db: AsyncSession,
-    collection: RecordCollection[SyncRecord],
-    state: SyncState,
-    records: Collection[SyncRecord],
+    db: AsyncSession, model: type[RecordModel], state: SyncState, records: Collection[SyncRecord]
 ) -> None:
-    revisions = state.allocate_revisions(len(records))
-    rows: list[dict[str, Any]] = [
-        {**vars(record), "owner_id": state.owner_id, "revision": revision}
-        for record, revision in zip(records, revisions, strict=True)
-    ]
-    statement = insert(collection.model)
-    statement = statement.on_conflict_do_update(
-        index_elements=["owner_id", "id"],
-        set_={column.name: column for column in statement.excluded if not column.primary_key},
+    statement = build_bulk_insert(model, state, [vars(record) for record in records])
+    await db.execute(
+        statement.on_conflict_do_update(
+            index_elements=[model.id, model.owner_id],
+            set_={column.name: column for column in statement.excluded if not column.primary_key},
+        )
     )
-    connection = await db.connection()
-    await connection.execute(statement, rows)
+
+
+def build_bulk_insert(
+    model: type[RevisionedModel], state: SyncState, rows: Sequence[Mapping[str, object]]
+) -> Insert:
+    """Build one statement that inserts `rows` under the owner's next revisions."""
+    owned_rows = [
+        {**row, "owner_id": state.owner_id, "revision": revision}
+        for row, revision in zip(rows, state.allocate_revisions(len(rows)), strict=True)
+    ]
+    # An array per column is faster than executemany, which runs the statement once per row.
+    columns = model.__table__.columns
+    arrays = [
+        literal([row[column.name] for row in owned_rows], ARRAY(column.type)) for column in columns
+    ]
+    return insert(model).from_select(columns.keys(), select(*map(func.unnest, arrays)))

@@ -2,10 +2,9 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, or_, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fixfolio.inventory.collections import COLLECTIONS, match_keys
+from fixfolio.inventory.collections import COLLECTIONS, build_bulk_insert, match_keys
 from fixfolio.inventory.models import Photo, Repair, SyncState, Tombstone, Warranty
 from fixfolio.inventory.schemas import RecordKey, RecordType
 
@@ -29,7 +28,8 @@ async def delete_records(
     state.record_count -= len(removed_keys)
 
     # A key that was never stored gets a tombstone too: its first push may still be in flight.
-    await _insert_tombstones(db, state, removed_keys.union(keys))
+    tombstones = [key._asdict() for key in sorted(removed_keys.union(keys))]
+    await db.execute(build_bulk_insert(Tombstone, state, tombstones).on_conflict_do_nothing())
     return removed_keys.difference(keys)
 
 
@@ -50,11 +50,3 @@ def _build_cascade_conditions(
             Photo.repair_id.in_(cascaded_repair_ids),
         ],
     }
-
-
-async def _insert_tombstones(db: AsyncSession, state: SyncState, keys: set[RecordKey]) -> None:
-    rows = [
-        {**key._asdict(), "owner_id": state.owner_id, "revision": revision}
-        for key, revision in zip(sorted(keys), state.allocate_revisions(len(keys)), strict=True)
-    ]
-    await db.execute(insert(Tombstone).on_conflict_do_nothing(), rows)

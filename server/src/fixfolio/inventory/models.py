@@ -2,7 +2,17 @@ import datetime as dt
 from typing import TypeAlias
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index, func, select
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    and_,
+    func,
+    select,
+    text,
+)
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 from sqlalchemy.schema import SchemaItem
 
@@ -16,7 +26,9 @@ MoneyText: TypeAlias = str
 
 
 def build_revision_index() -> Index:
-    return Index(None, "owner_id", "revision")
+    # The predicate limits this index to queries on revision. Otherwise the planner, expecting a
+    # small inventory, picks it for lookups by id too, and each one scans all of the owner's rows.
+    return Index(None, "owner_id", "revision", postgresql_where=text("revision IS NOT NULL"))
 
 
 def build_item_child_constraints() -> tuple[SchemaItem, ...]:
@@ -44,9 +56,14 @@ class RevisionedModel(Base):
 
     __abstract__ = True
 
-    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, sort_order=-1)
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True, sort_order=-1)
     revision: Mapped[int] = mapped_column(BigInteger)
+
+    @classmethod
+    def match_owner_rows(cls, owner_id: UUID, after_revision: int = 0) -> ColumnElement[bool]:
+        """Build the condition for listing an owner's rows; `owner_id` alone has no index."""
+        return and_(cls.owner_id == owner_id, cls.revision > after_revision)
 
 
 class RecordModel(RevisionedModel):
@@ -104,7 +121,7 @@ class Photo(RecordModel):
     """A photo of an item. Its `PhotoFile` has the same id and is uploaded separately."""
 
     __tablename__ = "photos"
-    __table_args__ = (*build_item_child_constraints(), Index(None, "id"))
+    __table_args__ = build_item_child_constraints()
 
     item_id: Mapped[UUID] = mapped_column(index=True)
     repair_id: Mapped[UUID | None] = mapped_column(index=True)

@@ -38,7 +38,7 @@ async def _find_page_end(db: AsyncSession, state: SyncState, cursor: int) -> int
     revisions = union_all(
         *(
             select(model.revision)
-            .where(model.owner_id == state.owner_id, model.revision > cursor)
+            .where(model.match_owner_rows(state.owner_id, after_revision=cursor))
             .order_by(model.revision)
             .limit(PULL_PAGE_SIZE + 1)
             for model in REVISIONED_MODELS

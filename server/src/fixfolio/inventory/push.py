@@ -64,10 +64,10 @@ async def _load_stored_versions(
 
 
 async def _write_records(db: AsyncSession, state: SyncState, plan: MergePlan) -> None:
+    state.record_count += plan.created_count
     for record_type, collection in COLLECTIONS.items():
         if records := [record for key, record in plan.writes.items() if key.type is record_type]:
-            await upsert_records(db, collection, state, records)
-    state.record_count += plan.created_count
+            await upsert_records(db, collection.model, state, records)
 
 
 async def _load_differing_records(

@@ -60,7 +60,6 @@ def upgrade() -> None:
         sa.Column("width", sa.Integer, nullable=False),
         sa.Column("height", sa.Integer, nullable=False),
     )
-    op.create_index("ix_photos_id", "photos", ["id"])
     create_revisioned_table("tombstones", sa.Column("type", sa.String(32), primary_key=True))
 
 
@@ -72,12 +71,17 @@ def downgrade() -> None:
 def create_revisioned_table(table_name: str, *columns: SchemaItem) -> None:
     op.create_table(
         table_name,
-        sa.Column("owner_id", sa.Uuid, sa.ForeignKey("users.id"), primary_key=True),
         sa.Column("id", sa.Uuid, primary_key=True),
+        sa.Column("owner_id", sa.Uuid, sa.ForeignKey("users.id"), primary_key=True),
         sa.Column("revision", sa.BigInteger, nullable=False),
         *columns,
     )
-    op.create_index(f"ix_{table_name}_owner_id_revision", table_name, ["owner_id", "revision"])
+    op.create_index(
+        f"ix_{table_name}_owner_id_revision",
+        table_name,
+        ["owner_id", "revision"],
+        postgresql_where="revision IS NOT NULL",
+    )
 
 
 def create_item_child_table(table_name: str, *columns: SchemaItem) -> None:

@@ -39,6 +39,15 @@ def test_metadata_is_stripped(size):
     assert image.info.keys().isdisjoint({"exif", "xmp", "comment"})
 
 
+def test_orientation_is_applied_despite_a_malformed_tag():
+    exif = build_exif(6)
+    exif[ExifTags.Base.Make] = "Camera"
+    make_entry, resolution_entry_of_text_type = b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02"
+    content = build_jpeg(64, 32, exif=exif).replace(make_entry, resolution_entry_of_text_type)
+
+    assert decode_image(process_content(content)).size == (32, 64)
+
+
 def test_bytes_after_the_image_are_dropped():
     assert b"appended video" not in process_content(build_jpeg() + b"appended video")
 

@@ -39,12 +39,20 @@ def _decode_jpeg(file: BinaryIO) -> Image.Image:
         # Only the header has been read, so an oversized image is never decoded.
         if max(image.size) > MAX_PHOTO_EDGE:
             raise PhotoTooLargeError(f"{size_requirement}, got {max(image.size)}")
-        ImageOps.exif_transpose(image, in_place=True)
+        _apply_orientation(image)
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError(size_requirement) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, ValueError, IndexError) as error:
         raise PhotoNotJpegError("file must be a complete JPEG image") from error
     return image
+
+
+def _apply_orientation(image: Image.Image) -> None:
+    # getexif caches the tags. Without the raw block, exif_transpose does not serialise them
+    # again, which fails for the malformed tags that some cameras write.
+    image.getexif()
+    image.info.pop("exif", None)
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:

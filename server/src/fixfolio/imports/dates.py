@@ -1,7 +1,7 @@
 import re
 from contextlib import suppress
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta, tzinfo
 from zoneinfo import ZoneInfo
 
 from fixfolio.core.tables import Table
@@ -25,7 +25,7 @@ _NUMERIC_FORMATS = {
 _UNAMBIGUOUS_FORMATS = ("%Y %m %d", "%d %b %Y", "%b %d %Y", "%d %b %y", "%b %d %y")
 _YEAR_LAST_NUMBERS = re.compile(r"\d\d? \d\d? \d+")
 _SPREADSHEET_DAY_NUMBER = re.compile(r"([2-6]\d{4})(?:\.\d+)?")
-_UNIX_MILLISECONDS = re.compile(r"\d{12,13}")
+_UNIX_SECONDS_OR_MILLISECONDS = re.compile(r"(1\d{9}|\d{9}(?=\d{3}))(?:\d{3})?")
 _TIME_SUFFIX = re.compile(r"[ t]\d\d?:\d\d.*")
 _WEEKDAY_PREFIX = re.compile(r"^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*")
 _ORDINAL_SUFFIX = re.compile(r"(?<=\d)(?:st|nd|rd|th)(?: of)?")
@@ -72,7 +72,7 @@ def build_date_parsers(table: Table[Column], options: ImportOptions) -> dict[Col
     return parsers
 
 
-def get_date_readings(text: str, time_zone: ZoneInfo) -> DateReadings:
+def get_date_readings(text: str, time_zone: tzinfo) -> DateReadings:
     if value := _parse_machine_date(text, time_zone):
         return dict.fromkeys(DateOrder, value)
 
@@ -87,11 +87,11 @@ def get_date_readings(text: str, time_zone: ZoneInfo) -> DateReadings:
     return dict.fromkeys(DateOrder, value) if value else {}
 
 
-def _parse_machine_date(text: str, time_zone: ZoneInfo) -> date | None:
+def _parse_machine_date(text: str, time_zone: tzinfo) -> date | None:
     if day_number := _SPREADSHEET_DAY_NUMBER.fullmatch(text):
         return SPREADSHEET_EPOCH + timedelta(days=int(day_number[1]))
-    if _UNIX_MILLISECONDS.fullmatch(text):
-        return _convert_unix_time(int(text) / 1000, time_zone)
+    if unix_time := _UNIX_SECONDS_OR_MILLISECONDS.fullmatch(text):
+        return _convert_unix_time(int(unix_time[1]), time_zone)
     with suppress(ValueError, OverflowError):
         timestamp = datetime.fromisoformat(text)
         # Midnight UTC is how a program writes a plain date; any other UTC time is an instant.
@@ -100,7 +100,7 @@ def _parse_machine_date(text: str, time_zone: ZoneInfo) -> date | None:
     return None
 
 
-def _convert_unix_time(seconds: float, time_zone: ZoneInfo) -> date:
+def _convert_unix_time(seconds: int, time_zone: tzinfo) -> date:
     timestamp = datetime.fromtimestamp(seconds, time_zone)
     # A whole quarter hour is midnight in the exporting device's zone: take the nearest midnight.
     if seconds % UTC_OFFSET_STEP_SECONDS == 0 and timestamp.time() > time(12):

@@ -1,9 +1,10 @@
 from zoneinfo import ZoneInfo
 
-from fixfolio.core.tables import HeaderNotFoundError, Table, read_table
-from fixfolio.imports.columns import HEADER_ALIASES, Column
+from fixfolio.core.tables import Table
+from fixfolio.imports.columns import Column
 from fixfolio.imports.dates import build_date_parsers
 from fixfolio.imports.identity import ItemRegistry
+from fixfolio.imports.item_table import read_item_table
 from fixfolio.imports.items import read_item
 from fixfolio.imports.prices import build_price_parser
 from fixfolio.imports.row_reader import FileContext, RowReader
@@ -12,18 +13,13 @@ from fixfolio.imports.warranties import read_warranty
 from fixfolio.inventory.clock import get_server_time
 from fixfolio.inventory.schemas import ItemRecord, WarrantyRecord
 
-MAX_IMPORT_ROW_COUNT = 20_000
-
-# Identifies an export of zetavg/Inventory, whose Serial column is an RFID counter.
-RFID_COLUMN_LABEL = "epc tag uri"
-
 
 def render_preview(content: bytes, options: ImportOptions) -> bytes:
     return build_preview(content, options).model_dump_json().encode()
 
 
 def build_preview(content: bytes, options: ImportOptions) -> ImportPreview:
-    table = _read_item_table(content)
+    table = read_item_table(content)
     context = _build_file_context(table, options)
     registry = ItemRegistry()
     warranties: list[WarrantyRecord] = []
@@ -47,15 +43,6 @@ def build_preview(content: bytes, options: ImportOptions) -> ImportPreview:
         ignored_columns=table.ignored_columns,
         ignored_sheets=table.ignored_sheets,
     )
-
-
-def _read_item_table(content: bytes) -> Table[Column]:
-    table = read_table(content, HEADER_ALIASES, max_row_count=MAX_IMPORT_ROW_COUNT)
-    if table.column_labels.keys().isdisjoint({Column.NAME, Column.MODEL_NAME}):
-        raise HeaderNotFoundError("header must have a name column, such as Name, Item or Product")
-    if RFID_COLUMN_LABEL in map(str.casefold, table.ignored_columns):
-        table.ignore_column(Column.SERIAL_NUMBER)
-    return table
 
 
 def _build_file_context(table: Table[Column], options: ImportOptions) -> FileContext:

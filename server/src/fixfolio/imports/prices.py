@@ -1,5 +1,6 @@
 import re
 from dataclasses import dataclass
+from decimal import Decimal
 from typing import NamedTuple
 
 from fixfolio.core.tables import NumericCell, Table
@@ -21,6 +22,7 @@ CURRENCIES_BY_SYMBOL = {
     "¥": ("JPY", "CNY"),
     "₹": ("INR",),
 }
+THREE_DIGIT_CURRENCIES = {"BHD", "IQD", "JOD", "KWD", "LYD", "OMR", "TND"}
 
 _COMMON_CODES = "|".join(code for codes in CURRENCIES_BY_SYMBOL.values() for code in codes)
 _COMMON_CURRENCY = re.compile(
@@ -29,6 +31,7 @@ _COMMON_CURRENCY = re.compile(
 _ANY_CURRENCY = rf"(?:{_COMMON_CURRENCY.pattern}|[A-Z]{{3}})"
 _CURRENCY_AFFIX = re.compile(rf"^{_ANY_CURRENCY}|{_ANY_CURRENCY}$")
 
+_MONEY = re.compile(MONEY_PATTERN)
 # By decimal separator. Group 1 is the integer part and group 2 the fraction.
 _AMOUNT_PATTERNS = {
     ".": re.compile(r"(\d*|[1-9]\d{0,2}(?:,\d\d)*(?:[,\s'’]\d{3})+)(?:\.(\d+))?"),
@@ -54,16 +57,15 @@ class PriceParser:
         if row_currency and currency != row_currency:
             raise CellError(RowErrorCode.INVALID_CURRENCY)
 
-        amount = self._parse_amount(text)
+        amount = self._parse_amount(text, currency)
         # Homebox writes 0 for a price that was never entered.
         is_unset = self.column is Column.HOMEBOX_PRICE and float(amount) == 0
         return Price(None if is_unset else amount, currency)
 
-    def _parse_amount(self, text: str) -> str:
+    def _parse_amount(self, text: str, currency: str) -> str:
         separator = get_sole_convention(self.decimal_separators)
-        # As in the app's price field, 1,299 is a thousand unless the column shows otherwise.
-        if not self.decimal_separators and "," in text:
-            separator = "."
+        if not self.decimal_separators:
+            separator = _get_default_separator(text, currency)
         readings = _get_amount_readings(text)
         if amount := choose_reading(readings, separator):
             return amount
@@ -88,15 +90,29 @@ def parse_currency(text: str, expected_currency: str) -> str:
     return text.upper()
 
 
+def _get_default_separator(text: str, currency: str) -> str | None:
+    """Decide an amount with three digits after its separator, where its column does not."""
+    if currency in THREE_DIGIT_CURRENCIES:
+        return "," if "," in text else "."
+    # As in the app's price field, 1,299 is above a thousand and 1.299 is ambiguous.
+    return "." if "," in text else None
+
+
 def _get_amount_readings(text: str) -> dict[str, str]:
-    amount_text = _CURRENCY_AFFIX.sub("", text, count=1).strip()
-    readings = {}
-    for separator in "." if isinstance(text, NumericCell) else ".,":
-        if amount_text and (match := _AMOUNT_PATTERNS[separator].fullmatch(amount_text)):
-            amount = _format_amount(*match.groups())
-            if re.match(MONEY_PATTERN, amount):
-                readings[separator] = amount
-    return readings
+    amount_text, separators = _CURRENCY_AFFIX.sub("", text, count=1).strip(), ".,"
+    if isinstance(text, NumericCell):
+        amount_text, separators = _round_computed_amount(amount_text), "."
+    amounts = {
+        separator: _format_amount(*match.groups())
+        for separator in separators
+        if amount_text and (match := _AMOUNT_PATTERNS[separator].fullmatch(amount_text))
+    }
+    return {key: amount for key, amount in amounts.items() if _MONEY.fullmatch(amount)}
+
+
+def _round_computed_amount(amount_text: str) -> str:
+    """A formula such as `=200/3` has more fraction digits than the spreadsheet shows."""
+    return amount_text if _MONEY.fullmatch(amount_text) else f"{Decimal(amount_text):.2f}"
 
 
 def _format_amount(integer_part: str, fraction: str | None) -> str:

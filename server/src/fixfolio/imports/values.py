@@ -21,7 +21,7 @@ CATEGORY_KEYWORDS = {
     Category.GAME_CONSOLE: {"console", "gaming", "gamepad", "playstation", "xbox", "nintendo"},
 }
 
-_SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?[eE]\+\d+")
+_SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?[eE]\+\d\d")
 _STRING_LIST = TypeAdapter(list[str])
 
 

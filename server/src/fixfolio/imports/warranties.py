@@ -1,6 +1,7 @@
 import re
 from datetime import date
-from functools import partial
+from functools import lru_cache, partial, reduce
+from operator import add
 from typing import NamedTuple
 from uuid import uuid4
 
@@ -57,7 +58,8 @@ def read_warranty(reader: RowReader, item: ItemRecord) -> WarrantyRecord | None:
     )
 
 
-def parse_length(text: str, column_label: str) -> relativedelta:
+@lru_cache
+def _parse_length(text: str, column_label: str) -> relativedelta:
     """A bare number counts the unit that `column_label` names, or else months."""
     text = text.casefold()
     if text in LIFETIME_TEXTS or (text.isalpha() and text in TRUE_TEXTS | FALSE_TEXTS):
@@ -86,7 +88,7 @@ def _read_period(reader: RowReader, start_date: date | None) -> WarrantyPeriod |
     lengths = _read_lengths(reader)
     if lengths and start_date:
         try:
-            return _build_period(start_date, sum(lengths.values(), relativedelta()), end_date)
+            return _build_period(start_date, reduce(add, lengths.values()), end_date)
         except (ValueError, OverflowError):
             reader.add_error(next(iter(lengths)), RowErrorCode.INVALID_WARRANTY_LENGTH)
     elif end_date:
@@ -98,9 +100,10 @@ def _read_period(reader: RowReader, start_date: date | None) -> WarrantyPeriod |
 
 def _build_period(start_date: date, length: relativedelta, end_date: date | None) -> WarrantyPeriod:
     """An explicit `end_date` takes precedence over `length`."""
-    end_date = end_date or start_date + length
+    computed_end_date = start_date + length
+    end_date = end_date or computed_end_date
     months = length.years * 12 + length.months
-    is_whole_months = end_date == start_date + relativedelta(months=months)
+    is_whole_months = end_date == computed_end_date and not length.days
     has_length = is_whole_months and 0 < months <= MAX_WARRANTY_MONTHS
     return WarrantyPeriod(start_date, end_date, months if has_length else None)
 
@@ -115,6 +118,6 @@ def _read_lengths(reader: RowReader) -> dict[Column, relativedelta]:
     lengths = {}
     for column in LENGTH_COLUMNS:
         label = reader.context.column_labels.get(column, "")
-        if length := reader.read_value(column, partial(parse_length, column_label=label)):
+        if length := reader.read_value(column, partial(_parse_length, column_label=label)):
             lengths[column] = length
     return lengths

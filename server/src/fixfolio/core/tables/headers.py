@@ -37,19 +37,20 @@ def find_header(
         field: [normalize_label(alias) for alias in field_aliases]
         for field, field_aliases in aliases.items()
     }
-    headers = [
+    headers = (
         (key, header)
         for key, rows in candidates.items()
         for row_number, row in enumerate(islice(rows, HEADER_SEARCH_ROW_COUNT), start=1)
         if (header := _parse_header(row_number, row, normalized_aliases)).column_indexes
-    ]
-    if not headers:
+    )
+    best_match = max(headers, key=lambda match: len(match[1].column_indexes), default=None)
+    if best_match is None:
         examples = ", ".join(field_aliases[0] for field_aliases in islice(aliases.values(), 3))
         raise HeaderNotFoundError(
             f"no header in the first {HEADER_SEARCH_ROW_COUNT} rows; "
             f"expected column names such as: {examples}"
         )
-    return max(headers, key=lambda entry: len(entry[1].column_indexes))
+    return best_match
 
 
 def _parse_header(

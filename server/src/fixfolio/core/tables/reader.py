@@ -14,6 +14,7 @@ from fixfolio.core.tables.formats import (
 from fixfolio.core.tables.headers import FieldT, Header, find_header
 
 DELIMITERS = ",;\t|"
+RULE_CHARACTERS = "-=_*`"
 ZIP_SIGNATURE = b"PK\x03\x04"
 
 
@@ -27,7 +28,7 @@ class TableRow(Generic[FieldT]):
     """The row is wider than the header, so an unquoted delimiter may have shifted its cells."""
 
 
-@dataclass
+@dataclass(frozen=True)
 class Table(Generic[FieldT]):
     column_labels: dict[FieldT, str]
     ignored_columns: list[str]
@@ -37,12 +38,6 @@ class Table(Generic[FieldT]):
     def get_values(self, field: FieldT) -> list[str]:
         """Return the distinct non-empty values of `field`, in row order."""
         return list(dict.fromkeys(row.cells[field] for row in self.rows if field in row.cells))
-
-    def ignore_column(self, field: FieldT) -> None:
-        if label := self.column_labels.pop(field, None):
-            self.ignored_columns.append(label)
-        for row in self.rows:
-            row.cells.pop(field, None)
 
 
 def read_table(
@@ -91,11 +86,12 @@ def read_table(
 def _iterate_data_rows(
     raw_rows: Iterable[Sequence[object]], header: Header[FieldT]
 ) -> Iterator[TableRow[FieldT]]:
-    """Yield the rows below `header`, except empty rows and repetitions of the header."""
+    """Yield the rows below `header`, except empty rows, horizontal rules and repeated headers."""
     header_cells = _read_cells(header.labels, header)
     for number, raw_row in islice(enumerate(raw_rows, start=1), header.row_number, None):
         cells = _read_cells(raw_row, header)
-        if cells and cells != header_cells:
+        has_content = any(text.strip(RULE_CHARACTERS) for text in cells.values())
+        if has_content and cells != header_cells:
             has_extra_cells = any(map(read_cell, raw_row[len(header.labels) :]))
             yield TableRow(number, cells, has_extra_cells)
 

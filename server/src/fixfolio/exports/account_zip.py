@@ -7,6 +7,7 @@ from fixfolio.accounts.schemas import UserProfile
 from fixfolio.core.schemas import ApiModel
 from fixfolio.exports.account_reader import AccountReader
 from fixfolio.exports.inventory_csv import stream_inventory_csv
+from fixfolio.exports.records import iterate_record_batches
 from fixfolio.exports.zip_stream import ZipEntry
 from fixfolio.inventory.collections import COLLECTIONS
 from fixfolio.photos.errors import PhotoNotFoundError
@@ -17,11 +18,12 @@ from fixfolio.photos.storage import PhotoStorage
 async def iterate_account_entries(
     reader: AccountReader, storage: PhotoStorage
 ) -> AsyncIterator[ZipEntry]:
-    profile_json = UserProfile.model_validate(reader.user).model_dump_json(indent=2)
-    yield ZipEntry("account.json", _stream_bytes(profile_json.encode()))
+    yield ZipEntry("account.json", _stream_json_object(UserProfile.model_validate(reader.user)))
+    if business := await reader.load_business():
+        yield ZipEntry("business.json", _stream_json_object(business))
     yield ZipEntry("inventory.csv", stream_inventory_csv(reader.session_factory, reader.user.id))
     for collection in COLLECTIONS.values():
-        batches = reader.iterate_record_batches(collection)
+        batches = iterate_record_batches(reader.session_factory, collection, reader.user.id)
         yield ZipEntry(f"{collection.name}.json", _stream_json_array(batches))
     yield ZipEntry("threads.json", _stream_json_array(reader.iterate_thread_batches()))
     yield ZipEntry("messages.json", _stream_json_array(reader.iterate_message_batches()))
@@ -47,6 +49,10 @@ async def _iterate_photo_entries(
 
 async def _stream_bytes(content: bytes) -> AsyncIterator[bytes]:
     yield content
+
+
+async def _stream_json_object(model: ApiModel) -> AsyncIterator[bytes]:
+    yield model.model_dump_json(indent=2).encode()
 
 
 async def _stream_json_array(batches: AsyncIterable[Sequence[ApiModel]]) -> AsyncIterator[bytes]:

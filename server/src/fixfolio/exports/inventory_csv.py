@@ -1,20 +1,20 @@
 import csv
 import io
 from collections import defaultdict
-from collections.abc import AsyncIterator, Iterable, Sequence
+from collections.abc import AsyncIterator, Iterable
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.core.database import SessionFactory
 from fixfolio.core.tables import escape_text
-from fixfolio.inventory.collections import ITEMS, WARRANTIES, load_records
+from fixfolio.exports.records import iterate_record_batches
+from fixfolio.inventory.collections import ITEMS, WARRANTIES, load_records, match_ids
 from fixfolio.inventory.models import Item, Warranty
 from fixfolio.inventory.schemas import ItemRecord, WarrantyRecord
 
-ITEM_BATCH_SIZE = 500
-ITEM_ORDER = (func.lower(Item.name), Item.id)
+ITEM_ORDER = [func.lower(Item.name)]
 
 ITEM_LABELS = {
     "name": "Name",
@@ -45,23 +45,17 @@ async def stream_inventory_csv(
     session_factory: SessionFactory, owner_id: UUID
 ) -> AsyncIterator[bytes]:
     """Yield a CSV file with a row for each warranty, and one for each item without any."""
-    async with session_factory() as db:
-        statement = select(Item.id).where(Item.owner_id == owner_id).order_by(*ITEM_ORDER)
-        item_ids = (await db.scalars(statement)).all()
-
     # Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
     yield _format_rows([HEADER]).encode("utf-8-sig")
-    for offset in range(0, len(item_ids), ITEM_BATCH_SIZE):
+    async for items in iterate_record_batches(session_factory, ITEMS, owner_id, ITEM_ORDER):
         async with session_factory() as db:
-            rows = await _load_rows(db, owner_id, item_ids[offset : offset + ITEM_BATCH_SIZE])
+            rows = await _build_rows(db, owner_id, items)
         yield _format_rows(rows).encode()
 
 
-async def _load_rows(db: AsyncSession, owner_id: UUID, item_ids: Sequence[UUID]) -> list[list[str]]:
-    items = await load_records(db, ITEMS, owner_id, Item.id.in_(item_ids), order_by=ITEM_ORDER)
-    warranties = await load_records(
-        db, WARRANTIES, owner_id, Warranty.item_id.in_(item_ids), order_by=[Warranty.start_date]
-    )
+async def _build_rows(db: AsyncSession, owner_id: UUID, items: list[ItemRecord]) -> list[list[str]]:
+    has_item = match_ids(Warranty.item_id, [item.id for item in items])
+    warranties = await load_records(db, WARRANTIES, owner_id, has_item, [Warranty.start_date])
     warranties_by_item_id: defaultdict[UUID, list[WarrantyRecord | None]] = defaultdict(list)
     for warranty in warranties:
         warranties_by_item_id[warranty.item_id].append(warranty)

@@ -1,7 +1,14 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints, model_validator
+from pydantic import (
+    MISSING,
+    AfterValidator,
+    BeforeValidator,
+    Field,
+    StringConstraints,
+    model_validator,
+)
 
 from fixfolio.accounts.schemas import OptionalPhoneNumber, convert_blank_to_none
 from fixfolio.businesses.categories import RepairCategory
@@ -32,6 +39,7 @@ TrimmedShortText = Annotated[ShortText, StringConstraints(strip_whitespace=True)
 TrimmedLongText = Annotated[LongText, StringConstraints(strip_whitespace=True)]
 BusinessName = Annotated[TrimmedShortText, StringConstraints(min_length=1)]
 NameQuery = Annotated[TrimmedShortText, StringConstraints(min_length=MIN_NAME_QUERY_LENGTH)]
+OptionalWebsite = Annotated[Website | None, BeforeValidator(convert_blank_to_none)]
 Categories = Annotated[
     list[RepairCategory], Field(min_length=1), AfterValidator(deduplicate_categories)
 ]
@@ -67,15 +75,15 @@ class BusinessNameSearch(ApiModel):
 class BusinessUpdate(ApiModel):
     """An omitted field keeps its stored value. A new postcode moves the map pin."""
 
-    name: BusinessName = ""
-    description: TrimmedLongText = ""
-    categories: Categories = Field(default_factory=list)
-    hours_text: TrimmedLongText = ""
-    phone: OptionalPhoneNumber = None
-    website: Annotated[Website | None, BeforeValidator(convert_blank_to_none)] = None
-    address: TrimmedShortText = ""
-    postcode: ShortText = ""
-    is_paused: bool = False
+    name: BusinessName | MISSING = MISSING
+    description: TrimmedLongText | MISSING = MISSING
+    categories: Categories | MISSING = MISSING
+    hours_text: TrimmedLongText | MISSING = MISSING
+    phone: OptionalPhoneNumber | MISSING = MISSING
+    website: OptionalWebsite | MISSING = MISSING
+    address: TrimmedShortText | MISSING = MISSING
+    postcode: ShortText | MISSING = MISSING
+    is_paused: bool | MISSING = MISSING
 
 
 class Coordinates(ApiModel):

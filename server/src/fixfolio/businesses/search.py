@@ -1,12 +1,14 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel, FiniteFloat
-from sqlalchemy import Double, Select, any_, func, literal, select, tuple_
+from sqlalchemy import Double, Select, Uuid, any_, bindparam, func, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.businesses import geometry
+from fixfolio.businesses.categories import RepairCategory
 from fixfolio.businesses.geometry import Position
 from fixfolio.businesses.models import Business
 from fixfolio.businesses.postcodes import resolve_postcode
@@ -37,7 +39,15 @@ _FIRST_PAGE_CURSOR = SearchCursor(chord=-1, id=UUID(int=0))
 async def search_nearby_businesses(db: AsyncSession, search: BusinessSearch) -> BusinessPage:
     postcode, origin = await _resolve_origin(db, search)
     cursor = decode_cursor(search.cursor, SearchCursor) if search.cursor else _FIRST_PAGE_CURSOR
-    result = await db.execute(_select_nearest(search, origin, cursor))
+    result = await db.execute(
+        _select_nearest(search.category, search.include_chains, search.accepts_messages),
+        {
+            "origin_vector": geometry.compute_unit_vector(origin),
+            "max_chord": geometry.convert_km_to_chord(search.radius),
+            "cursor_chord": cursor.chord,
+            "cursor_id": cursor.id,
+        },
+    )
     rows = result.mappings().all()
     page_rows = rows[:PAGE_SIZE]
     return BusinessPage(
@@ -67,28 +77,37 @@ async def _resolve_origin(db: AsyncSession, search: BusinessSearch) -> tuple[str
     return await resolve_postcode(db, search.postcode or "")
 
 
+@cache
 def _select_nearest(
-    search: BusinessSearch, origin: Position, cursor: SearchCursor
+    category: RepairCategory, include_chains: bool, accepts_messages: bool
 ) -> Select[*tuple[Any, ...]]:
-    origin_vector = func.cube(literal(geometry.compute_unit_vector(origin), ARRAY(Double)))
-    max_chord = geometry.convert_km_to_chord(search.radius)
+    """Build the page query. It is cached, because building it takes longer than running it."""
+    origin_vector = func.cube(bindparam("origin_vector", type_=ARRAY(Double)))
+    max_chord = bindparam("max_chord", type_=Double)
     chord = Business.unit_vector.op("<->", return_type=Double)(origin_vector)
+    cursor = tuple_(bindparam("cursor_chord", type_=Double), bindparam("cursor_id", type_=Uuid))
     conditions = [
         Business.active,
-        literal(search.category.value, literal_execute=True) == any_(Business.categories),
+        # The planner matches a partial index only against a literal.
+        literal(category.value, literal_execute=True) == any_(Business.categories),
         Business.unit_vector.bool_op("<@")(func.cube_enlarge(origin_vector, max_chord, 3)),
         chord <= max_chord,
-        tuple_(chord, Business.id) > (cursor.chord, cursor.id),
+        tuple_(chord, Business.id) > cursor,
     ]
-    if not search.include_chains:
+    if not include_chains:
         conditions.append(Business.is_independent)
-    if search.accepts_messages:
+    if accepts_messages:
         conditions.append(Business.accepts_messages)
+
+    # The planner expects few rows in the box, and for a known limit would read and sort them all.
+    # For a subquery it chooses the plan with the fastest first rows: the nearest-neighbour scan.
+    row_limit = select(literal(PAGE_SIZE + 1)).scalar_subquery()
+    # That scan orders by chord alone, so the outer query breaks ties.
     nearest = (
         select(*_RESPONSE_COLUMNS, chord.label("chord"))
         .where(*conditions)
         .order_by(chord)
-        .fetch(PAGE_SIZE + 1, with_ties=True)
+        .fetch(row_limit, with_ties=True)
         .subquery()
     )
     return select(nearest).order_by(nearest.c.chord, nearest.c.id).limit(PAGE_SIZE + 1)

@@ -29,9 +29,10 @@ async def update_business(
     db: AsyncSession, staff: User, business_id: UUID, update: BusinessUpdate
 ) -> Business:
     business = await get_business(db, business_id, Business.id == staff.business_id)
-    if "postcode" in update.model_fields_set and update.postcode != business.postcode:
-        await _change_postcode(db, business, update.postcode)
-    changes = update.model_dump(exclude_unset=True, exclude={"postcode"}, by_alias=False)
+    changes = update.model_dump(by_alias=False)
+    postcode = changes.pop("postcode", business.postcode)
+    if postcode != business.postcode:
+        await _change_postcode(db, business, postcode)
     for field_name, value in changes.items():
         setattr(business, field_name, value)
     await db.flush()

@@ -5,7 +5,7 @@ type Schemas = components['schemas'];
 export type Business = Schemas['BusinessResponse'];
 export type NearbyBusiness = Schemas['NearbyBusiness'];
 export type BusinessPage = Schemas['BusinessPage'];
-export type BusinessUpdate = Partial<Schemas['BusinessUpdate']>;
+export type BusinessUpdate = Schemas['BusinessUpdate'];
 
 interface HoursLine {
   label: string;

@@ -24,7 +24,11 @@ export async function createInviteCode(businessName: string): Promise<string> {
 }
 
 /** For a device that has not searched yet. */
-export async function searchByPostcode(page: Page, postcode: string, category: string): Promise<void> {
+export async function searchByPostcode(
+  page: Page,
+  postcode: string,
+  category: string,
+): Promise<void> {
   await openTab(page, 'Find repair');
   await fillField(page, 'Postcode', postcode);
   await pressButton(page, 'Search');

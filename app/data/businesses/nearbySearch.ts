@@ -23,6 +23,7 @@ type SearchData = InfiniteData<BusinessPage, Cursor>;
 
 const STALE_TIME_MS = 30_000;
 const FIRST_PAGE_CURSOR = null as Cursor;
+const QUERY_META = { persist: true };
 
 function fetchPage(
   api: ApiClient,
@@ -81,7 +82,7 @@ export function useNearbyBusinesses(search: BusinessSearch) {
     getNextPageParam: page => page.nextCursor,
     select: mergePages,
     staleTime: STALE_TIME_MS,
-    meta: { persist: true },
+    meta: QUERY_META,
   });
 }
 
@@ -104,6 +105,8 @@ export function usePostcodeLookup(): (
     const typedSearch = { ...filter, origin: typedOrigin };
     const page = await fetchPage(api, typedSearch, FIRST_PAGE_CURSOR);
     const origin = { ...typedOrigin, postcode: page.postcode ?? postcode };
+    // A query that setQueryData creates takes its meta from the defaults.
+    queryClient.setQueryDefaults(businessKeys.searches, { meta: QUERY_META });
     queryClient.setQueryData<SearchData>(
       businessKeys.search({ ...filter, origin }),
       { pages: [page], pageParams: [FIRST_PAGE_CURSOR] },

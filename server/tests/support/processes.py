@@ -1,4 +1,5 @@
 import os
+import ssl
 import subprocess
 import sys
 from contextlib import asynccontextmanager, contextmanager
@@ -8,6 +9,9 @@ import httpx
 
 from tests.support.ports import find_free_port
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
+
+# Shared, because httpx would otherwise load the CA certificates again for each client.
+_SSL_CONTEXT = ssl.create_default_context()
 
 
 @contextmanager
@@ -32,7 +36,11 @@ class ApiProcess:
 
     def create_client(self, headers=None):
         return httpx.AsyncClient(
-            base_url=self.url, headers=headers, timeout=TIMEOUT_SECONDS, trust_env=False
+            base_url=self.url,
+            headers=headers,
+            timeout=TIMEOUT_SECONDS,
+            trust_env=False,
+            verify=_SSL_CONTEXT,
         )
 
     def kill(self):

@@ -17,7 +17,11 @@ from fixfolio.messaging.errors import (
 )
 from fixfolio.messaging.events import MessageSendEvent, ThreadReadEvent
 from fixfolio.messaging.models import Message, MessagePhoto, Thread
-from fixfolio.messaging.notifications import MessageReference, notify_parties
+from fixfolio.messaging.notifications import (
+    MessageReference,
+    build_notification,
+    send_notifications,
+)
 from fixfolio.messaging.participants import Participant
 from fixfolio.messaging.queries import load_thread
 from fixfolio.photos.service import get_uploaded_photo_files
@@ -59,7 +63,7 @@ async def send_message(
     reference = MessageReference(
         thread_id=thread.id, message_id=message.id, sender_connection_id=connection_id
     )
-    await notify_parties(db, thread, reference)
+    await send_notifications(db, build_notification(thread, reference))
     return message
 
 
@@ -85,7 +89,7 @@ async def mark_thread_read(
     )
     if updated_id is not None:
         event = ThreadReadEvent(thread_id=thread_id, sequence=read_sequence, reader_role=side.role)
-        await notify_parties(db, thread, event)
+        await send_notifications(db, build_notification(thread, event))
 
 
 def _validate_content(event: MessageSendEvent) -> None:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.core.schemas import ApiModel
@@ -11,7 +11,9 @@ from fixfolio.messaging.models import Thread
 
 THREAD_EVENT_CHANNEL = "thread_event"
 
-_NOTIFY = select(func.pg_notify(THREAD_EVENT_CHANNEL, bindparam("payload")))
+_NOTIFY = select(
+    func.pg_notify(THREAD_EVENT_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
 
 
 class MessageReference(ApiModel):
@@ -22,15 +24,21 @@ class MessageReference(ApiModel):
     sender_connection_id: UUID | None
 
 
+NotifiedEvent = MessageReference | ThreadReadEvent | ThreadUpdatedEvent
+
+
 class ThreadNotification(ApiModel):
     party_ids: list[UUID]
-    event: MessageReference | ThreadReadEvent | ThreadUpdatedEvent
+    event: NotifiedEvent
 
 
-async def notify_parties(
-    db: AsyncSession, thread: Thread, event: MessageReference | ThreadReadEvent | ThreadUpdatedEvent
-) -> None:
-    """Deliver `event` to the parties that can see `thread`, once the transaction commits."""
+def build_notification(thread: Thread, event: NotifiedEvent) -> ThreadNotification:
+    """Address `event` to the owner, and to the business once `thread` has a message."""
     party_ids = [thread.owner_id, thread.business_id] if thread.last_sequence else [thread.owner_id]
-    notification = ThreadNotification(party_ids=party_ids, event=event)
-    await db.execute(_NOTIFY, {"payload": notification.model_dump_json()})
+    return ThreadNotification(party_ids=party_ids, event=event)
+
+
+async def send_notifications(db: AsyncSession, *notifications: ThreadNotification) -> None:
+    """PostgreSQL delivers `notifications` if and when the transaction commits."""
+    payloads = [notification.model_dump_json() for notification in notifications]
+    await db.execute(_NOTIFY, {"payloads": payloads})

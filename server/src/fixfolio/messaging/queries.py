@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel, Field
-from sqlalchemy import and_, exists, func, or_, select, tuple_
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -22,8 +22,8 @@ THREAD_PAGE_SIZE = 30
 MESSAGE_PAGE_SIZE = 50
 
 _LastMessage = aliased(Message, name="last_message")
-# Each row has the attributes of schemas.Thread.
-SELECT_THREAD_DETAILS = (
+# Each row has the fields of schemas.Thread.
+_SELECT_THREAD_DETAILS = (
     select(
         *Thread.__table__.columns,
         func.nullif(User.display_name, "").label("owner_name"),
@@ -60,19 +60,24 @@ async def load_thread(
 async def get_thread_details(
     db: AsyncSession, participant: Participant, thread_id: UUID
 ) -> schemas.Thread:
-    result = await db.execute(
-        SELECT_THREAD_DETAILS.where(participant.can_see_thread, Thread.id == thread_id)
-    )
-    row = result.one_or_none()
-    if row is None:
+    thread = await find_thread_details(db, thread_id, participant.can_see_thread)
+    if thread is None:
         raise ThreadNotFoundError(thread_id)
-    return schemas.Thread.model_validate(row)
+    return thread
+
+
+async def find_thread_details(
+    db: AsyncSession, thread_id: UUID, condition: ColumnElement[bool]
+) -> schemas.Thread | None:
+    result = await db.execute(_SELECT_THREAD_DETAILS.where(Thread.id == thread_id, condition))
+    row = result.one_or_none()
+    return None if row is None else schemas.Thread.model_validate(row._asdict())
 
 
 async def list_threads(
     db: AsyncSession, participant: Participant, query: schemas.ThreadQuery
 ) -> schemas.ThreadPage:
-    statement = SELECT_THREAD_DETAILS.where(participant.can_see_thread)
+    statement = _SELECT_THREAD_DETAILS.where(participant.can_see_thread)
     if query.unread_only:
         statement = statement.where(participant.side.has_unread)
     if query.item_id is not None:
@@ -87,7 +92,7 @@ async def list_threads(
             THREAD_PAGE_SIZE + 1
         )
     )
-    return _build_thread_page([schemas.Thread.model_validate(row) for row in rows])
+    return _build_thread_page([schemas.Thread.model_validate(row._asdict()) for row in rows])
 
 
 async def count_unread_messages(db: AsyncSession, participant: Participant) -> int:

@@ -16,7 +16,7 @@ from fixfolio.messaging.errors import (
 )
 from fixfolio.messaging.events import ThreadUpdatedEvent
 from fixfolio.messaging.models import Thread
-from fixfolio.messaging.notifications import notify_parties
+from fixfolio.messaging.notifications import build_notification, send_notifications
 from fixfolio.messaging.participants import Participant
 from fixfolio.messaging.queries import load_thread
 from fixfolio.messaging.schemas import ThreadCreate, ThreadUpdate
@@ -81,8 +81,10 @@ async def update_threads(
     threads = await db.scalars(
         update(Thread).where(Thread.id.in_(thread_ids)).values(**values).returning(Thread)
     )
-    for thread in threads.all():
-        await notify_parties(db, thread, ThreadUpdatedEvent(thread_id=thread.id))
+    notifications = [
+        build_notification(thread, ThreadUpdatedEvent(thread_id=thread.id)) for thread in threads
+    ]
+    await send_notifications(db, *notifications)
 
 
 async def _require_reachable_business(db: AsyncSession, owner: User, business_id: UUID) -> None:

@@ -14,7 +14,7 @@ from fixfolio.messaging.participants import Participant
 from fixfolio.messaging.realtime.connection import SocketConnection
 from fixfolio.messaging.realtime.frames import handle_frame
 from fixfolio.messaging.realtime.hub import SocketHub
-from fixfolio.messaging.realtime.listener import NotificationListener
+from fixfolio.messaging.realtime.listener import listen_for_notifications
 
 LISTENER_TIMEOUT_SECONDS = 3
 
@@ -22,8 +22,7 @@ LISTENER_TIMEOUT_SECONDS = 3
 @asynccontextmanager
 async def run_listener(app: FastAPI) -> AsyncIterator[None]:
     hub = app.state.socket_hub = SocketHub()
-    listener = NotificationListener(app.state.settings.database_url, app.state.session_factory, hub)
-    task = asyncio.create_task(listener.listen_forever())
+    task = asyncio.create_task(listen_for_notifications(app.state.settings.database_url, hub))
     try:
         yield
     finally:

@@ -12,7 +12,7 @@ from fixfolio.core.settings import Settings
 from fixfolio.messaging import schemas
 from fixfolio.messaging.models import Message, Thread
 from fixfolio.messaging.participants import BUSINESS_SIDE, OWNER_SIDE, ThreadSide
-from fixfolio.messaging.queries import SELECT_THREAD_DETAILS
+from fixfolio.messaging.queries import find_thread_details
 
 UNREAD_EMAIL_DELAY = timedelta(minutes=5)
 # Ends the retries for an address that the SMTP server always refuses.
@@ -73,11 +73,7 @@ async def _claim_thread(
     lock_key = func.hashtextextended(f"unread e-mail {thread_id}", 0)
     if not await db.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
         return None
-    result = await db.execute(
-        SELECT_THREAD_DETAILS.where(Thread.id == thread_id, _is_email_due(side))
-    )
-    row = result.one_or_none()
-    return None if row is None else schemas.Thread.model_validate(row)
+    return await find_thread_details(db, thread_id, _is_email_due(side))
 
 
 async def _get_recipients(db: AsyncSession, party_id: UUID) -> list[str]:

@@ -11,10 +11,21 @@ export const BUSINESS_LOGIN = 'holborn-laptop-clinic@example.com';
 /** The unique name tells this owner's thread from the others in the business's inbox. */
 export async function createLaptopOwner() {
   const owner = await createOwner({
-    items: [{ name: 'Laptop', category: 'computer', brand: 'Lenovo', modelNumber: 'X13', serialNumber: 'PF-4K2L9', purchaseDate: '2024-03-01' }],
+    items: [
+      {
+        name: 'Laptop',
+        category: 'computer',
+        brand: 'Lenovo',
+        modelNumber: 'X13',
+        serialNumber: 'PF-4K2L9',
+        purchaseDate: '2024-03-01',
+      },
+    ],
   });
   const displayName = `Sam ${randomUUID().slice(0, 4)}`;
-  await owner.api.PATCH('/account', { body: { displayName, phone: '+447400123456' } });
+  await owner.api.PATCH('/account', {
+    body: { displayName, phone: '+447400123456' },
+  });
   return { ...owner, displayName };
 }
 
@@ -28,10 +39,19 @@ export async function openComposeRequest(page: Page): Promise<void> {
   await page.getByRole('heading', { name: 'Repair request' }).waitFor();
 }
 
-export async function attachPhotos(page: Page, photoCount: number): Promise<void> {
+export async function attachPhotos(
+  page: Page,
+  photoCount: number,
+): Promise<void> {
   await pressButton(page, 'Add photo');
-  await pickFiles(page, 'Choose from library', Array(photoCount).fill('dev/seed/pictures/laptop.jpg'));
-  await page.getByRole('button', { name: `Remove photo ${photoCount}` }).waitFor();
+  await pickFiles(
+    page,
+    'Choose from library',
+    Array(photoCount).fill('dev/seed/pictures/laptop.jpg'),
+  );
+  await page
+    .getByRole('button', { name: `Remove photo ${photoCount}` })
+    .waitFor();
 }
 
 export async function sendRequest(page: Page, issue: string): Promise<void> {

@@ -24,7 +24,11 @@ import {
   sendStoredReadMarks,
   threadRead,
 } from './readMarks';
-import { queuedMessagesRemoved, queuedMessagesStored } from './slice';
+import {
+  queuedMessagesRemoved,
+  queuedMessagesStored,
+  queuedMessageUpdated,
+} from './slice';
 import {
   catchUpThreads,
   handleSocketEvent,
@@ -33,7 +37,11 @@ import {
 } from './socketEvents';
 import { threadKeys } from './threadQueries';
 
-const isQueueChange = isAnyOf(queuedMessagesStored, queuedMessagesRemoved);
+const isQueueChange = isAnyOf(
+  queuedMessagesStored,
+  queuedMessageUpdated,
+  queuedMessagesRemoved,
+);
 const isUserChange = isAnyOf(sessionStarted, userUpdated);
 
 function canConnect(state: RootState): boolean {

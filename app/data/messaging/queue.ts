@@ -17,7 +17,7 @@ import {
   selectThreadQueue,
 } from './slice';
 
-interface NewMessage {
+export interface NewMessage {
   /** Submitting an id again has no effect. */
   id: string;
   threadId: string;

@@ -3,7 +3,11 @@ import type { AppThunk } from '@app/data/types';
 import type { UserScope } from '@app/data/userScope';
 
 import { type QueuedMessage, queuedMessageSchema } from './queuedMessage';
-import { queuedMessagesRemoved, queuedMessagesStored } from './slice';
+import {
+  queuedMessagesRemoved,
+  queuedMessagesStored,
+  queuedMessageUpdated,
+} from './slice';
 
 const KEY_PREFIX = 'messageQueue/';
 
@@ -40,7 +44,7 @@ export function updateInQueue(
     await storage
       .write({ [KEY_PREFIX + message.id]: message })
       .catch(() => assertSessionOpen(signal));
-    dispatch(queuedMessagesStored([message]));
+    dispatch(queuedMessageUpdated(message));
   };
 }
 

@@ -31,6 +31,9 @@ const messagingSlice = createSlice({
     queuedMessagesStored(state, action: PayloadAction<QueuedMessage[]>) {
       queueAdapter.setMany(state.queue, action.payload);
     },
+    queuedMessageUpdated(state, action: PayloadAction<QueuedMessage>) {
+      queueAdapter.setOne(state.queue, action.payload);
+    },
     queuedMessagesRemoved(state, action: PayloadAction<string[]>) {
       queueAdapter.removeMany(state.queue, action.payload);
     },
@@ -57,6 +60,7 @@ export const messagingReducer = messagingSlice.reducer;
 export const {
   queuedMessagesRemoved,
   queuedMessagesStored,
+  queuedMessageUpdated,
   threadBlurred,
   threadFocused,
 } = messagingSlice.actions;

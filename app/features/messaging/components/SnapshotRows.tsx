@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { useOpenLink } from '@app/components/links';
 import { formatDate } from '@app/domain/dates';
 import { formatPhoneNumber } from '@app/domain/phoneNumbers';
 import type { ItemSnapshot, Thread } from '@app/domain/threads';
-import { usePlatformServices } from '@app/platform';
-import { useSnackbar, ValueRow } from '@app/ui';
+import { ValueRow } from '@app/ui';
 
 interface SnapshotRowsProps {
   thread: Thread;
@@ -21,14 +21,7 @@ export function SnapshotRows({
   snapshot,
 }: SnapshotRowsProps) {
   const { t } = useTranslation('messaging', { keyPrefix: 'thread' });
-  const { links } = usePlatformServices();
-  const showSnackbar = useSnackbar();
-
-  const openUrl = async (url: string) => {
-    if (!(await links.openUrl(url))) {
-      showSnackbar(t('linkFailed'));
-    }
-  };
+  const openLink = useOpenLink();
 
   return (
     <>
@@ -45,14 +38,14 @@ export function SnapshotRows({
         <ValueRow
           label={t('phone')}
           value={formatPhoneNumber(sharedPhone)}
-          onPress={() => openUrl(`tel:${sharedPhone}`)}
+          onPress={() => openLink(`tel:${sharedPhone}`, sharedPhone)}
         />
       )}
       {sharedEmail !== null && (
         <ValueRow
           label={t('email')}
           value={sharedEmail}
-          onPress={() => openUrl(getMailUrl(sharedEmail))}
+          onPress={() => openLink(getMailUrl(sharedEmail), sharedEmail)}
         />
       )}
     </>

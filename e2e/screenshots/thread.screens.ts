@@ -1,0 +1,83 @@
+import { fillField, openTab, pressButton } from '../support/actions';
+import { test } from '../support/fixtures';
+import {
+  attachPhotos,
+  createLaptopOwner,
+  openComposeRequest,
+  sendMessage,
+  sendRequest,
+} from '../support/messaging';
+import { captureScreen } from './captureScreen';
+
+const LONG_TEXT = 'The screen flickers when the lid moves. '.repeat(50).trim();
+
+test('thread of an owner', async ({ openDevice }) => {
+  const page = await openDevice({ login: 'owner' });
+  await openTab(page, 'Messages');
+  await pressButton(page, /^Saffron Hill/);
+  await page
+    .getByRole('button', { name: 'Photo 2 of 2' })
+    .locator('img')
+    .waitFor();
+  await captureScreen(page, 'messaging/thread-owner');
+
+  await pressButton(page, 'Conversation options');
+  await captureScreen(page, 'messaging/thread-menu');
+
+  await pressButton(page, 'Change shared contact details');
+  await page.getByRole('switch').first().waitFor();
+  await captureScreen(page, 'messaging/thread-sharing');
+
+  await pressButton(page, 'Cancel');
+  await pressButton(page, /^Road bike/);
+  await page.context().setOffline(true);
+  await sendMessage(page, 'Great, see you at 11.');
+  await captureScreen(page, 'messaging/thread-offline');
+});
+
+test('thread of a business', async ({ openDevice }) => {
+  const page = await openDevice({ login: 'business', deny: ['camera'] });
+  await pressButton(page, /^Road bike/);
+  await page
+    .getByRole('button', { name: 'Photo 2 of 2' })
+    .locator('img')
+    .waitFor();
+  await captureScreen(page, 'messaging/thread-business');
+
+  await attachPhotos(page, 1);
+  await pressButton(page, 'Add photo');
+  await pressButton(page, 'Take a photo');
+  await page.getByRole('button', { name: 'Open Settings' }).waitFor();
+  await captureScreen(page, 'messaging/thread-camera-denied');
+
+  await pressButton(page, 'Conversation options');
+  await pressButton(page, 'Report');
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await captureScreen(page, 'messaging/thread-report');
+});
+
+test('thread without a reply', async ({ openDevice }) => {
+  const page = await openDevice({ login: 'owner' });
+  await openTab(page, 'Messages');
+  await pressButton(page, /^Awl & Last/);
+  await page.getByRole('button', { name: 'Ask another shop' }).waitFor();
+  await captureScreen(page, 'messaging/thread-no-reply');
+});
+
+test('long and blocked thread', async ({ openDevice }) => {
+  const page = await openDevice({ login: (await createLaptopOwner()).email });
+  await openComposeRequest(page);
+  await sendRequest(page, LONG_TEXT);
+  await page.getByText(/· Sent$/).waitFor();
+  await fillField(page, 'Message', `${LONG_TEXT} Thanks.`);
+  await captureScreen(page, 'messaging/thread-long');
+
+  await pressButton(page, 'Conversation options');
+  await pressButton(page, 'Block');
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: 'Block' })
+    .click();
+  await page.getByRole('button', { name: 'Unblock' }).waitFor();
+  await captureScreen(page, 'messaging/thread-blocked');
+});

@@ -139,6 +139,18 @@ describe.each(['keyValueStorage', 'files'] as const)(
   },
 );
 
+it('adds photos to an item without changing the item', async () => {
+  const testStore = await startOffline();
+  const photos = await pickPhotos(testStore);
+
+  await testStore.store.dispatch(addItemPhotos(itemId, photos));
+
+  expect(selectInventoryRecords(testStore.store.getState())).toMatchObject([
+    item,
+    { type: 'photo', itemId, syncState: 'local' },
+  ]);
+});
+
 describe('saveWarranty', () => {
   const warranty = buildWarranty({ itemId });
 

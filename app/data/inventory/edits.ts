@@ -53,6 +53,13 @@ export function setFixPriority(
   });
 }
 
+/** Leaves the item's updatedAt alone, so an edit on another device still wins. */
+export function addItemPhotos(id: string, photos: FormPhoto[]): SaveThunk {
+  return saveRecord(id, { photos }, state =>
+    requireRecord(state.inventory.item, id),
+  );
+}
+
 /** A new receiptPhoto is added to the item; a replaced one stays with it. */
 export function saveWarranty({
   warranty: { id = generateUuid(), ...fields },

@@ -127,14 +127,11 @@ test('a photo added on one device appears on a second device', async ({
   const { email } = await createOwner({ items: [{ name: 'Road bike' }] });
   const firstPage = await openDevice({ login: email });
   await pressButton(firstPage, /^Road bike/);
-  await pressButton(firstPage, 'Edit');
-  await pressButton(firstPage, 'Add photo');
+  await pressButton(firstPage, 'Add photos');
+  const uploadPromise = firstPage.waitForResponse('**/photos');
   await pickFiles(firstPage, 'Choose from library', [
     'dev/seed/pictures/bike.jpg',
   ]);
-  await firstPage.getByRole('button', { name: 'Photo 1 of 1' }).waitFor();
-  const uploadPromise = firstPage.waitForResponse('**/photos');
-  await pressButton(firstPage, 'Save');
   await uploadPromise;
 
   const secondPage = await openDevice({ login: email });

@@ -31,6 +31,7 @@ export { useConfirmation } from './hooks/useConfirmation';
 export { Icon, type IconName } from './Icon/Icon';
 export { IconButton } from './IconButton/IconButton';
 export { type ColoredIcon, IconTile } from './IconTile/IconTile';
+export { Introduction } from './Introduction/Introduction';
 export { PlaceholderRows } from './PlaceholderRows/PlaceholderRows';
 export { ProgressBar } from './ProgressBar/ProgressBar';
 export { ButtonRow } from './Row/ButtonRow';

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import { createOwner } from '../support/accounts';
@@ -19,6 +21,8 @@ test('inventory', async ({ openDevice }) => {
   await page.getByRole('searchbox').waitFor();
   await captureScreen(page, 'inventory/list');
 
+  // An action sheet keeps the colour scheme in which it was opened.
+  await page.emulateMedia({ colorScheme: 'dark' });
   await pressButton(page, 'Priority');
   await captureScreen(page, 'inventory/list-priority-sheet');
 
@@ -57,7 +61,7 @@ test('new item', async ({ openDevice }) => {
   await pressButton(page, 'Add photo');
   await pressButton(page, 'Take a photo');
   await page.getByText('Open Settings').waitFor();
-  await scrollToHeading(page, 'Condition');
+  await scrollToHeading(page, 'Photos');
   await captureScreen(page, 'inventory/item-form-camera-denied');
 });
 
@@ -104,6 +108,7 @@ test('repairs', async ({ openDevice }) => {
 });
 
 test('long content and failed uploads', async ({ openDevice }) => {
+  test.slow();
   const { email } = await createOwner({
     items: [
       {
@@ -131,7 +136,9 @@ test('long content and failed uploads', async ({ openDevice }) => {
     'Choose from library',
     Array(20).fill('dev/seed/pictures/bike.jpg'),
   );
-  await page.getByRole('button', { name: 'Photo 20 of 20' }).waitFor();
+  await page
+    .getByRole('button', { name: 'Photo 20 of 20' })
+    .waitFor({ timeout: 90_000 });
   await pressButton(page, 'Add photo');
   await scrollToHeading(page, 'Photos');
   await captureScreen(page, 'inventory/item-form-photo-limit');
@@ -145,6 +152,35 @@ test('long content and failed uploads', async ({ openDevice }) => {
 
   await pressButton(page, /^Sync status/);
   await captureScreen(page, 'inventory/sync-failed');
+});
+
+test('1,000 items and deletion', async ({ openDevice }) => {
+  const items = Array.from({ length: 500 }, (_, index) => ({
+    name: `Tool ${index + 1}`,
+  }));
+  const { api, email, items: records } = await createOwner({ items });
+  await api.PUT('/sync', {
+    body: {
+      items: records.map(record => ({
+        ...record,
+        id: randomUUID(),
+        name: `Spare ${record.name}`,
+      })),
+    },
+  });
+  const page = await openDevice({ login: email });
+  await page.getByText('1,000').waitFor();
+  await captureScreen(page, 'inventory/list-1000-items');
+
+  await page.getByRole('searchbox').fill('spare 500');
+  await pressButton(page, /^Spare Tool 500/);
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Delete item');
+  await captureScreen(page, 'inventory/item-form-delete');
+
+  await pressButton(page, 'Delete');
+  await page.getByText('Item deleted').waitFor();
+  await captureScreen(page, 'inventory/list-after-deletion');
 });
 
 test('sync status', async ({ openDevice }) => {

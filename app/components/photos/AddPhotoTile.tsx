@@ -4,7 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { radii, sizes, spacing, useTheme } from '@app/theme';
 import { type Action, Icon, Spinner, Text, Touchable } from '@app/ui';
 
-export function AddPhotoTile({ label, isBusy, onPress }: Omit<Action, 'icon'>) {
+interface AddPhotoTileProps extends Omit<Action, 'icon'> {
+  isDisabled: boolean;
+}
+
+export function AddPhotoTile({
+  label,
+  isBusy,
+  isDisabled,
+  onPress,
+}: AddPhotoTileProps) {
   const { t } = useTranslation('common');
   const { colors } = useTheme();
 
@@ -12,7 +21,7 @@ export function AddPhotoTile({ label, isBusy, onPress }: Omit<Action, 'icon'>) {
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isBusy || isDisabled}
       onPress={onPress}
       style={[styles.tile, { backgroundColor: colors.accentTint }]}
     >

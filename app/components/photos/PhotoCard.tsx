@@ -45,7 +45,8 @@ export function PhotoCard<Photo extends PhotoReference>({
     limitMessage,
     onAdd: addedPhotos => onChange([...photos, ...addedPhotos]),
   });
-  useSubmitLock(isAdding);
+  // The cards of one form share a limit, so only one of them adds at a time.
+  const isAnyCardAdding = useSubmitLock(isAdding);
 
   // `photos` must not change while picked files are resized, because onAdd appends to it.
   return (
@@ -61,6 +62,7 @@ export function PhotoCard<Photo extends PhotoReference>({
         <AddPhotoTile
           label={addLabel ?? t('addPhoto')}
           isBusy={isAdding}
+          isDisabled={isAnyCardAdding}
           onPress={addPhotos}
         />
       </RowContainer>

@@ -60,10 +60,13 @@ export function PhotoStrip({ photos, canRemove, onRemove }: PhotoStripProps) {
             <View
               style={[
                 styles.removeIcon,
-                { backgroundColor: colors.scrim, borderColor: colors.card },
+                {
+                  backgroundColor: colors.secondaryText,
+                  borderColor: colors.card,
+                },
               ]}
             >
-              <Icon name="close" color="onScrim" size={14} />
+              <Icon name="close" color="card" size={14} />
             </View>
           </Touchable>
         </View>

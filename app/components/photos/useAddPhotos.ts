@@ -16,7 +16,8 @@ export interface AddPhotosOptions {
   remainingCount: number;
   /** Explains the refusal when `remainingCount` is 0. */
   limitMessage: string;
-  onAdd: (photos: PhotoFile[]) => void;
+  /** May return a promise, whose rejection becomes the notice. */
+  onAdd: (photos: PhotoFile[]) => unknown;
   extraActions?: readonly SheetAction[];
 }
 
@@ -58,8 +59,8 @@ export function useAddPhotos({
           type: 'permission',
           message: t(`permissionDenied.${source}`),
         });
-      } else {
-        onAdd(result.photos);
+      } else if (result.photos.length > 0) {
+        await onAdd(result.photos);
       }
     } catch (error) {
       setNotice({ type: 'error', message: getErrorMessage(error) });

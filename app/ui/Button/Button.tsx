@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
   },
   small: {

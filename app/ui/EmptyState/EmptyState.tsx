@@ -29,7 +29,12 @@ export function EmptyState({
       <Text role="heading" variant="title" isCentered>
         {title}
       </Text>
-      <Text variant="callout" color="secondaryText" isCentered>
+      <Text
+        variant="callout"
+        style={styles.message}
+        color="secondaryText"
+        isCentered
+      >
         {message}
       </Text>
       {(action || secondaryAction) && (
@@ -51,6 +56,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.xl,
   },
+  message: { maxWidth: 320 },
   actions: {
     width: '100%',
     maxWidth: 280,

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@app/theme';
 import { type ColoredIcon, IconTile } from '@app/ui/IconTile/IconTile';
 
 const MAIN_TILE_SIZE = 88;
@@ -12,20 +13,31 @@ const SECONDARY_TILES = [
   { size: 40, x: 72, y: -46, rotate: '12deg' },
 ];
 
+// A translucent tile would barely show on the black page of dark mode.
+function OpaqueTile({ size, ...icon }: ColoredIcon & { size: number }) {
+  const { colors } = useTheme();
+
+  return (
+    <View style={{ borderRadius: size / 4, backgroundColor: colors.card }}>
+      <IconTile {...icon} size={size} />
+    </View>
+  );
+}
+
 /** One large icon tile, surrounded by up to four smaller ones. */
 export function Illustration({ icons }: { icons: readonly ColoredIcon[] }) {
   const [mainIcon, ...secondaryIcons] = icons;
 
   return (
     <View aria-hidden style={styles.illustration}>
-      {mainIcon && <IconTile {...mainIcon} size={MAIN_TILE_SIZE} />}
+      {mainIcon && <OpaqueTile {...mainIcon} size={MAIN_TILE_SIZE} />}
       {SECONDARY_TILES.map(({ size, x, y, rotate }, index) => {
         const icon = secondaryIcons[index];
         const transform = [{ translateX: x }, { translateY: y }, { rotate }];
         return (
           icon && (
             <View key={index} style={[styles.secondaryTile, { transform }]}>
-              <IconTile {...icon} size={size} />
+              <OpaqueTile {...icon} size={size} />
             </View>
           )
         );

@@ -108,7 +108,9 @@ export function FormScreen<Values extends FieldValues, Output>({
           />
         )}
         <CardRegistryContext value={cardRegistry}>
-          <SubmitLockContext value={setLockCount}>{children}</SubmitLockContext>
+          <SubmitLockContext value={[lockCount, setLockCount]}>
+            {children}
+          </SubmitLockContext>
         </CardRegistryContext>
       </View>
     </ScrollScreen>

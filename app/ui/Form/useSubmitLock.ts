@@ -6,19 +6,24 @@ import {
   useEffect,
 } from 'react';
 
-export const SubmitLockContext = createContext<Dispatch<
-  SetStateAction<number>
-> | null>(null);
+type LockCountState = [number, Dispatch<SetStateAction<number>>];
 
-/** Disables the enclosing form's submit button while a field is still producing its value. */
-export function useSubmitLock(isLocked: boolean): void {
-  const setLockCount = use(SubmitLockContext);
+export const SubmitLockContext = createContext<LockCountState>([0, () => {}]);
+
+/**
+ * Disables the enclosing form's submit button while a field is still producing
+ * its value. Returns whether any field of the form holds a lock.
+ */
+export function useSubmitLock(isLocked: boolean): boolean {
+  const [lockCount, setLockCount] = use(SubmitLockContext);
 
   useEffect(() => {
-    if (!isLocked || !setLockCount) {
+    if (!isLocked) {
       return;
     }
     setLockCount(count => count + 1);
     return () => setLockCount(count => count - 1);
   }, [isLocked, setLockCount]);
+
+  return lockCount > 0;
 }

@@ -1,6 +1,12 @@
 import { type ReactNode, useLayoutEffect } from 'react';
+import { Platform } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
+import { useTheme } from '@app/theme';
+
+// Android's app bar has no collapsing title, so its own title is enlarged.
+const APP_BAR_TITLE_STYLE = { fontSize: 28, fontWeight: '700' } as const;
 
 export interface ScreenHeaderOptions {
   title: string;
@@ -18,6 +24,7 @@ export function useScreenHeader({
   headerRight,
 }: ScreenHeaderOptions): void {
   const navigation = useNavigation();
+  const { colors } = useTheme();
 
   useLayoutEffect(() => {
     const options: NativeStackNavigationOptions = {
@@ -25,10 +32,13 @@ export function useScreenHeader({
       headerLargeTitleEnabled: hasLargeTitle,
       headerRight: headerRight ? () => headerRight : undefined,
     };
+    if (hasLargeTitle && Platform.OS !== 'ios') {
+      options.headerTitleStyle = { ...APP_BAR_TITLE_STYLE, color: colors.text };
+    }
     if (headerLeft) {
       options.headerLeft = () => headerLeft;
       options.headerTitleAlign = 'center';
     }
     navigation.setOptions(options);
-  }, [navigation, title, hasLargeTitle, headerLeft, headerRight]);
+  }, [navigation, colors, title, hasLargeTitle, headerLeft, headerRight]);
 }

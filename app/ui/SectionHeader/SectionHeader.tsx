@@ -32,7 +32,7 @@ export function SectionHeader({
       </Text>
       {detail !== undefined && (
         <Text variant={isLarge ? 'body' : 'footnote'} color="secondaryText">
-          {detail}
+          {detail.toLocaleString('en-GB')}
         </Text>
       )}
       {action && <Button variant="tinted" size="small" {...action} />}

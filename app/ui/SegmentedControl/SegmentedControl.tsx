@@ -48,7 +48,11 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  control: { flexDirection: 'row', paddingHorizontal: spacing.xxs },
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.xxs,
+  },
   // The track is drawn shorter than the segments' touch targets.
   track: {
     position: 'absolute',

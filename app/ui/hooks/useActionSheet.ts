@@ -1,4 +1,4 @@
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useActionSheet as useExpoActionSheet } from '@expo/react-native-action-sheet';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,19 +32,26 @@ export function useActionSheet(): (options: ActionSheetOptions) => void {
         message,
         options: [...actions.map(action => action.label), t('cancel')],
         cancelButtonIndex: actions.length,
+        cancelButtonTintColor: colors.accent,
         destructiveButtonIndex: actions.flatMap((action, index) =>
           action.isDestructive ? index : [],
         ),
         // iOS shows the system sheet and ignores the options below.
         useModal: true,
+        showSeparators: true,
+        separatorStyle: {
+          height: StyleSheet.hairlineWidth,
+          marginLeft: spacing.lg,
+          backgroundColor: colors.separator,
+        },
         destructiveColor: colors.error,
         textStyle: { ...typography.body, color: colors.text },
-        titleTextStyle: { ...typography.control, color: colors.secondaryText },
+        titleTextStyle: { ...typography.sectionHeader, color: colors.text },
         messageTextStyle: { color: colors.secondaryText },
         containerStyle: {
           paddingTop: title ? 0 : spacing.sm,
           paddingBottom: insets.bottom + spacing.sm,
-          paddingHorizontal: spacing.xs,
+
           borderTopLeftRadius: radii.card,
           borderTopRightRadius: radii.card,
           backgroundColor: colors.card,

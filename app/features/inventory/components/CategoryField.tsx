@@ -9,14 +9,15 @@ import { IconTile, RowContainer, Text, Touchable } from '@app/ui';
 
 import type { ItemFormControl } from '../forms/itemForm';
 
-const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
+// Wide enough for the longest word of a label at the default text size.
+const MIN_OPTION_WIDTH = 76;
 
 export function CategoryField({ control }: { control: ItemFormControl }) {
   const { t } = useTranslation('inventory');
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { field } = useController({ control, name: 'category' });
-  const width = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33.33%';
+  const minWidth = MIN_OPTION_WIDTH * fontScale;
 
   return (
     <RowContainer
@@ -35,7 +36,7 @@ export function CategoryField({ control }: { control: ItemFormControl }) {
             onPress={() => field.onChange(category)}
             style={[
               styles.option,
-              { width },
+              { minWidth },
               isSelected && { backgroundColor: colors.accentFill },
             ]}
           >
@@ -62,6 +63,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   option: {
+    flexBasis: '33%',
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xxs,

@@ -1,11 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { radii, spacing, useTheme } from '@app/theme';
 import { type ColoredIcon, IconTile, Text, Touchable } from '@app/ui';
-
-// The tiles wrap once large text makes three of them wider than the screen.
-const MIN_TILE_WIDTH = 84;
 
 interface CountTileProps extends ColoredIcon {
   label: string;
@@ -24,7 +21,7 @@ export function CountTile({
 }: CountTileProps) {
   const { t } = useTranslation('inventory');
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+
   const backgroundColor = isSelected ? colors.accentFill : colors.card;
 
   return (
@@ -33,10 +30,7 @@ export function CountTile({
       aria-label={t('list.tileLabel', { label, itemCount: count })}
       aria-checked={isSelected}
       onPress={() => onChange(!isSelected)}
-      style={[
-        styles.tile,
-        { backgroundColor, flexBasis: MIN_TILE_WIDTH * fontScale },
-      ]}
+      style={[styles.tile, { backgroundColor }]}
     >
       <View style={styles.summary}>
         <IconTile
@@ -45,7 +39,7 @@ export function CountTile({
           size={28}
         />
         <Text variant="title" color={isSelected ? 'onAccent' : 'text'}>
-          {count}
+          {count.toLocaleString('en-GB')}
         </Text>
       </View>
       <Text variant="label" color={isSelected ? 'onAccent' : 'secondaryText'}>
@@ -64,8 +58,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   summary: {
+    // Keeps the tiles equally wide until their content needs more.
+    minWidth: 64,
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    gap: spacing.xs,
     alignItems: 'center',
     justifyContent: 'space-between',
   },

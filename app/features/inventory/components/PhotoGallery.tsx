@@ -59,7 +59,6 @@ export function PhotoGallery({ photos }: { photos: readonly LocalPhoto[] }) {
 
 const styles = StyleSheet.create({
   gallery: {
-    marginBottom: spacing.md,
     borderRadius: radii.card,
     overflow: 'hidden',
   },

@@ -53,7 +53,7 @@ export function ViewerControls({
         <IconButton
           icon="close"
           color="onScrim"
-          label={t('viewer.close')}
+          label={t('common:close')}
           onPress={onClose}
         />
         <Text variant="headline" color="onScrim">

@@ -1,19 +1,23 @@
-import { Image, useWindowDimensions } from 'react-native';
+import { Image } from 'react-native';
 import { fitContainer, useImageResolution } from 'react-native-zoom-toolkit';
 
 import { type PhotoReference, usePhotoUri } from '@app/data/photos';
 import { Spinner } from '@app/ui';
 
-interface ViewerPageProps {
-  photo: PhotoReference;
+interface FittedImageProps {
+  uri: string;
   label: string;
+  frameSize: { width: number; height: number };
+}
+
+interface ViewerPageProps extends Omit<FittedImageProps, 'uri'> {
+  photo: PhotoReference;
 }
 
 /** Sized to the photo itself, so that panning stops at its edges. */
-function FittedImage({ uri, label }: { uri: string; label: string }) {
-  const windowSize = useWindowDimensions();
-  const { resolution = windowSize } = useImageResolution({ uri });
-  const size = fitContainer(resolution.width / resolution.height, windowSize);
+function FittedImage({ uri, label, frameSize }: FittedImageProps) {
+  const { resolution = frameSize } = useImageResolution({ uri });
+  const size = fitContainer(resolution.width / resolution.height, frameSize);
 
   return (
     <Image
@@ -27,11 +31,11 @@ function FittedImage({ uri, label }: { uri: string; label: string }) {
   );
 }
 
-export function ViewerPage({ photo, label }: ViewerPageProps) {
+export function ViewerPage({ photo, ...imageProps }: ViewerPageProps) {
   const { uri, isError } = usePhotoUri(photo, 'full');
 
   if (uri) {
-    return <FittedImage uri={uri} label={label} />;
+    return <FittedImage uri={uri} {...imageProps} />;
   }
   return isError ? null : <Spinner color="onScrim" />;
 }

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteRecord } from '@app/data/inventory';
 import { addDays, getToday } from '@app/domain/dates';
+import { queueActionSheetChoice } from '@test/actionSheet';
 import {
   buildItem,
   buildPhoto,
@@ -101,6 +102,16 @@ it('opens the receipt of a warranty in the viewer', async () => {
     name: 'PhotoViewer',
     params: { photos: [{ id: receipt.id }] },
   });
+});
+
+it('shows a first photo that is added without opening the form', async () => {
+  const { services } = await renderDetail();
+  services.photos.queuePhotos(1);
+  queueActionSheetChoice('Take a photo');
+
+  await pressButton('Add photos');
+
+  expect(await screen.findByText('Condition · 1 of 1')).toBeOnTheScreen();
 });
 
 it('uploads a failed photo on Retry', async () => {

@@ -45,20 +45,23 @@ export function ItemDetailScreen({
     return null;
   }
 
-  const openForm = () => navigation.navigate('ItemForm', { itemId });
-
   return (
     <ScrollScreen
       title={item.name}
       hasLargeTitle
-      headerRight={<HeaderButton label={t('common:edit')} onPress={openForm} />}
+      headerRight={
+        <HeaderButton
+          label={t('common:edit')}
+          onPress={() => navigation.navigate('ItemForm', { itemId })}
+        />
+      }
     >
       <ItemSummary item={item} />
       <OfflineBanner message={t('list.offline')} />
       {photos.length > 0 ? (
         <PhotoGallery photos={photos} />
       ) : (
-        <EmptyGallery category={item.category} onPress={openForm} />
+        <EmptyGallery item={item} />
       )}
       <PriorityCard item={item} />
       <Section>

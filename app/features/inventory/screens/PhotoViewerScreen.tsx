@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
@@ -18,6 +18,8 @@ export function PhotoViewerScreen({
   const { colors } = useTheme();
   const galleryRef = useRef<GalleryRefType>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const { width, height } = useWindowDimensions();
+  const [frameSize, setFrameSize] = useState({ width, height });
   const currentPhoto = photos[currentIndex];
 
   const showPhoto = (index: number) => {
@@ -26,7 +28,10 @@ export function PhotoViewerScreen({
   };
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.photoBackdrop }]}>
+    <View
+      onLayout={event => setFrameSize(event.nativeEvent.layout)}
+      style={[styles.screen, { backgroundColor: colors.photoBackdrop }]}
+    >
       <StatusBar barStyle="light-content" />
       <Gallery
         ref={galleryRef}
@@ -37,6 +42,7 @@ export function PhotoViewerScreen({
         onIndexChange={setCurrentIndex}
         renderItem={(photo, index) => (
           <ViewerPage
+            frameSize={frameSize}
             photo={photo}
             label={t('photoLabel', { number: index + 1, total: photos.length })}
           />

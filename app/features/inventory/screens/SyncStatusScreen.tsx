@@ -35,12 +35,8 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
   return (
     <ScrollScreen
       title={t('sync.title')}
-      headerRight={
-        <HeaderButton
-          isPrimary
-          label={t('common:done')}
-          onPress={navigation.goBack}
-        />
+      headerLeft={
+        <HeaderButton label={t('common:close')} onPress={navigation.goBack} />
       }
     >
       <Section>

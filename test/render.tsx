@@ -81,7 +81,7 @@ function flushEffects(): Promise<void> {
   return act(async () => {});
 }
 
-export async function renderComponent(
+async function renderComponent(
   element: ReactElement,
   options?: TestStoreOptions,
 ) {

@@ -7,7 +7,13 @@ import {
 import { pickPhotos } from '@test/pickPhotos';
 import { startTestStore, type TestStoreOptions } from '@test/store';
 
-import { saveItem, saveRepair, saveWarranty, setFixPriority } from './edits';
+import {
+  addItemPhotos,
+  saveItem,
+  saveRepair,
+  saveWarranty,
+  setFixPriority,
+} from './edits';
 import { deleteRecord } from './localChanges';
 import { selectInventoryRecords, selectPhotos } from './selectors';
 

@@ -7,11 +7,7 @@ import type { PhotoFile } from '@app/domain/records';
 import type { FilePath } from '@app/platform';
 
 import { removePhotoFiles } from './files';
-import {
-  DRAFT_DIRECTORY_NAME,
-  getDraftFileName,
-  getUserFilePath,
-} from './paths';
+import { getDraftFileName, getUserFilePath } from './paths';
 
 export type PickSource = 'camera' | 'library';
 
@@ -70,12 +66,4 @@ export function pickDraftPhotos(
       await Promise.allSettled(paths.map(path => services.files.remove(path)));
     }
   };
-}
-
-/** Removes the drafts of forms that were open when the app was terminated. */
-export function removeDraftPhotos(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { getUserScope, services }) =>
-    services.files.remove(
-      getUserFilePath(getUserScope(), DRAFT_DIRECTORY_NAME),
-    );
 }

@@ -63,6 +63,16 @@ describe('start-up', () => {
     expect([...keyValueStorage.entries].join()).not.toContain('new-token');
   });
 
+  it('removes an export that the previous run shared', async () => {
+    const { extra, services, restart } = await startTestStore();
+    const { cacheDirectory } = extra.getUserScope();
+    await services.files.write(`${cacheDirectory}/account.zip`, 'ZIP');
+
+    await restart();
+
+    expect(services.files.listAllPaths()).toEqual([]);
+  });
+
   it('discards a token that survived a reinstall', async () => {
     const { services, restart } = await startTestStore({ isOnline: false });
     services.keyValueStorage.entries.clear();

@@ -1,10 +1,11 @@
 import { getAuthHeaders, getResponseData } from '@app/api/client';
 import { loadInventory } from '@app/data/inventory/persistence';
-import { removeDraftPhotos } from '@app/data/photos/drafts';
+import { DRAFT_DIRECTORY_NAME, getUserFilePath } from '@app/data/photos/paths';
 import { restoreQueryCache } from '@app/data/queryClient';
 import { removeUserKeys } from '@app/data/storage';
 import { loadCheckpoint } from '@app/data/sync/checkpoint';
 import type { AppThunk } from '@app/data/types';
+import type { UserScope } from '@app/data/userScope';
 
 import {
   persistSession,
@@ -14,13 +15,22 @@ import {
 } from './persistence';
 import { sessionEnded, sessionStarted, type SignOutReason } from './slice';
 
+/** Removes the draft photos and shared copies that the previous run left. */
+function removeTemporaryFiles(scope: UserScope): AppThunk<Promise<unknown>> {
+  return (_dispatch, _getState, { services: { files } }) =>
+    Promise.allSettled([
+      files.remove(getUserFilePath(scope, DRAFT_DIRECTORY_NAME)),
+      files.remove(scope.cacheDirectory),
+    ]);
+}
+
 /** Loads the user's local data first, so the first screen already shows it. */
 function startSession({ token, user }: Session): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { openUserScope, queryClient }) => {
     const scope = openUserScope(user.id, token);
     const [{ hasUnreadableRecords }] = await Promise.all([
       dispatch(loadInventory(scope)),
-      dispatch(removeDraftPhotos()),
+      dispatch(removeTemporaryFiles(scope)),
       restoreQueryCache(queryClient, scope),
     ]);
     await dispatch(

@@ -54,14 +54,12 @@ export type StackParamList = {
   DeleteAccount: undefined;
 };
 
-type TabStackParams = NavigatorScreenParams<StackParamList> | undefined;
-
 export type TabParamList = {
-  InventoryTab: TabStackParams;
-  FindRepairTab: TabStackParams;
-  MessagesTab: TabStackParams;
-  ListingTab: TabStackParams;
-  SettingsTab: TabStackParams;
+  InventoryTab: undefined;
+  FindRepairTab: undefined;
+  MessagesTab: undefined;
+  ListingTab: undefined;
+  SettingsTab: undefined;
 };
 
 export type ScreenProps<RouteName extends keyof StackParamList> =

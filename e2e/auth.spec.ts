@@ -1,17 +1,13 @@
-import { createEmailAddress, readCode } from './support/accounts';
-import { fillField, pressButton } from './support/actions';
+import { createEmailAddress } from './support/accounts';
+import { pressButton, signIn } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a mailed code leads a new account to Role choice', async ({
   openDevice,
 }) => {
-  const email = createEmailAddress();
   const page = await openDevice();
 
-  await fillField(page, 'E-mail address', email);
-  await pressButton(page, 'E-mail me a code');
-  await page.getByText('Check your e-mail').waitFor();
-  await fillField(page, 'Code', await readCode(email));
+  await signIn(page, createEmailAddress());
 
   await expect(page.getByText('I own items')).toBeVisible();
 });

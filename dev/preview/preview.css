@@ -32,8 +32,8 @@ body {
 }
 
 /* Inter has metrics close to those of the phones' system fonts. */
-body :is([dir], input, textarea, button) {
-  font-family: 'Inter Variable', sans-serif;
+body :not([style*='MaterialDesignIcons']) {
+  font-family: 'Inter Variable', sans-serif !important;
   letter-spacing: -0.015em;
 }
 
@@ -45,4 +45,41 @@ textarea {
 /* A multiline TextInput grows with its content on a phone. */
 textarea {
   field-sizing: content;
+}
+
+/* Without a home-bar inset, the tab bar leaves its labels no room for descenders. */
+div:has(> [role='tablist']) {
+  height: 58px !important;
+}
+
+/* react-native-web draws a small switch of its own. This gives it the shape it has on iOS. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :first-child {
+    height: 100%;
+    border-radius: 16px !important;
+    background: light-dark(#e6e6eb, #39393d) !important;
+  }
+
+  > :nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin-left: 2px !important;
+    background: #fff !important;
+    box-shadow: 0 1px 3px #0004 !important;
+  }
+
+  &:has(:checked) > :first-child {
+    background: #1f63db !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    margin-left: -29px !important;
+  }
+
+  &:has(:disabled) {
+    opacity: 0.4;
+  }
 }

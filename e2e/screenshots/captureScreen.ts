@@ -15,12 +15,16 @@ const VARIANTS = [
   { colorScheme: 'light', width: 390, height: 844, textScale: 2 },
 ] as const;
 
-// Browsers have no system text size. Icons, the header and the tab bar do not scale on a phone.
+// Icons, the tab bar and the header do not follow a phone's text size.
+const UNSCALED_SELECTORS = [
+  "[style*='MaterialDesignIcons']",
+  "[role='tablist'] *",
+  "div:has(> div > h1[style*='font-family']) *",
+];
+
+/** Browsers have no system text size, so CSS zoom approximates it. */
 function getTextScaleStyle(textScale: number): string {
-  return `
-    :is([dir='auto'], input, textarea):not([style*='MaterialDesignIcons'], [role='tablist'] *) {
-      zoom: ${textScale};
-    }`;
+  return `:is([dir='auto'], input, textarea):not(${UNSCALED_SELECTORS}) { zoom: ${textScale} }`;
 }
 
 async function captureVariant(

@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
+
+import { readCode } from './accounts';
 
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
@@ -20,14 +22,33 @@ export async function fillField(
   await page.getByRole('textbox', { name, exact: true }).fill(value);
 }
 
-/** Presses the button that opens the photo or document picker, and picks `paths`. */
+/** Presses the button that opens the photo or document picker, and picks `files`. */
 export async function pickFiles(
   page: Page,
   buttonName: string | RegExp,
-  paths: string[],
+  files: Parameters<FileChooser['setFiles']>[0],
 ): Promise<void> {
   const fileChooserPromise = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
   const fileChooser = await fileChooserPromise;
-  await fileChooser.setFiles(paths);
+  await fileChooser.setFiles(files);
+}
+
+export async function pickCsvFile(page: Page, lines: string[]): Promise<void> {
+  await pickFiles(page, /^Choose (a|another) file/, {
+    name: 'belongings.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\n')),
+  });
+}
+
+export async function answerAlert(page: Page, name: string): Promise<void> {
+  await page.getByRole('alertdialog').getByRole('button', { name }).click();
+}
+
+export async function signIn(page: Page, email: string): Promise<void> {
+  await fillField(page, 'E-mail address', email);
+  await pressButton(page, 'E-mail me a code');
+  await page.getByText('Check your e-mail').waitFor();
+  await fillField(page, 'Code', await readCode(email));
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { WebSocket } from 'ws';
 
 import { createOwner } from './accounts';
 import { fillField, openTab, pickFiles, pressButton } from './actions';
@@ -64,4 +66,21 @@ export async function sendMessage(page: Page, body: string): Promise<void> {
   await fillField(page, 'Message', body);
   await pressButton(page, 'Send');
   await page.getByLabel(`You: ${body}`, { exact: true }).waitFor();
+}
+
+/** Sends "Message 1" to "Message N" to the owner's newest thread, as another device would. */
+export async function sendNumberedMessages(
+  { api, token }: Awaited<ReturnType<typeof createOwner>>,
+  messageCount: number,
+): Promise<void> {
+  const getThread = async () => (await api.GET('/threads')).data.threads[0];
+  const { id: threadId } = await getThread();
+  const socket = new WebSocket(`${process.env.PREVIEW_API_URL}/ws?token=${token}`);
+  await once(socket, 'open');
+  for (let number = 1; number <= messageCount; number += 1) {
+    const body = `Message ${number}`;
+    socket.send(JSON.stringify({ type: 'message.send', id: randomUUID(), threadId, body }));
+  }
+  await expect.poll(getThread).toMatchObject({ lastMessage: { body: `Message ${messageCount}` } });
+  socket.close();
 }

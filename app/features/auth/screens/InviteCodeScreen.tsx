@@ -13,10 +13,8 @@ import {
   Card,
   FormCard,
   FormScreen,
-  Illustration,
+  Introduction,
   Row,
-  Section,
-  Text,
   TextField,
 } from '@app/ui';
 
@@ -58,12 +56,7 @@ export function InviteCodeScreen({ route }: ScreenProps<'InviteCode'>) {
       onSubmit={handleSubmit}
       getErrorMessage={getErrorMessage}
     >
-      <Section>
-        <Illustration icons={ILLUSTRATION_ICONS} />
-        <Text variant="callout" color="secondaryText" isCentered>
-          {t('message')}
-        </Text>
-      </Section>
+      <Introduction icons={ILLUSTRATION_ICONS} message={t('message')} />
       <FormCard
         control={form.control}
         fieldNames={['inviteCode']}

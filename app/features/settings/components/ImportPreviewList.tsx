@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@app/api/errors';
+import { ItemRow } from '@app/components/items';
+import { useAppDispatch } from '@app/data/hooks';
+import type { ImportPreview } from '@app/data/imports';
+import { importItems } from '@app/data/inventory';
+import {
+  Banner,
+  CardCell,
+  HeaderButton,
+  ListScreen,
+  ProgressBar,
+  Section,
+  SectionHeader,
+  useSnackbar,
+} from '@app/ui';
+
+import {
+  type PreviewEntry,
+  usePreviewEntries,
+} from '../hooks/usePreviewEntries';
+import { ImportSummary } from './ImportSummary';
+import { RejectedRow } from './RejectedRow';
+
+interface ImportPreviewListProps {
+  fileName: string;
+  preview: ImportPreview;
+  onPickFile: () => void;
+}
+
+export function ImportPreviewList({
+  fileName,
+  preview,
+  onPickFile,
+}: ImportPreviewListProps) {
+  const { t } = useTranslation(['settings', 'common']);
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const { entries, newItemCount } = usePreviewEntries(preview);
+  const [progress, setProgress] = useState(0);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => dispatch(importItems(preview, setProgress)),
+    onSuccess: count => {
+      showSnackbar(t('import.imported', { count }));
+      navigation.navigate('Tabs', { screen: 'InventoryTab' }, { pop: true });
+    },
+  });
+
+  function renderEntry({ item: entry }: { item: PreviewEntry }) {
+    if (entry.type === 'header') {
+      return (
+        <SectionHeader
+          title={t(`import.${entry.section}`)}
+          detail={entry.count}
+        />
+      );
+    }
+    return (
+      <CardCell isFirst={entry.isFirst} isLast={entry.isLast}>
+        {entry.type === 'item' ? (
+          <ItemRow item={entry.item} {...entry.cover} />
+        ) : (
+          <RejectedRow rowError={entry.rowError} />
+        )}
+      </CardCell>
+    );
+  }
+
+  return (
+    <ListScreen
+      title={t('import.title')}
+      headerLeft={
+        <HeaderButton label={t('common:cancel')} onPress={navigation.goBack} />
+      }
+      headerRight={
+        newItemCount > 0 && (
+          <HeaderButton
+            isPrimary
+            label={t('import.submit')}
+            isBusy={isPending}
+            onPress={mutate}
+          />
+        )
+      }
+      data={entries}
+      getItemType={entry => entry.type}
+      renderItem={renderEntry}
+      ListHeaderComponent={
+        <>
+          {error && (
+            <Banner
+              icon="alert-circle"
+              color="error"
+              message={getErrorMessage(error)}
+            />
+          )}
+          {isPending && (
+            <Section>
+              <ProgressBar label={t('import.progress')} progress={progress} />
+            </Section>
+          )}
+          <ImportSummary
+            fileName={fileName}
+            preview={preview}
+            newItemCount={newItemCount}
+            onPickFile={onPickFile}
+          />
+        </>
+      }
+    />
+  );
+}

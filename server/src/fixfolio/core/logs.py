@@ -18,9 +18,11 @@ class RedactingFormatter(logging.Formatter):
 def configure_logging() -> None:
     root_handler = logging.StreamHandler()
     logging.basicConfig(level=logging.INFO, handlers=[root_handler])
-    for handler in (
-        root_handler,
-        *logging.getLogger("uvicorn").handlers,
-        *logging.getLogger("uvicorn.access").handlers,
-    ):
+    set_redacting_formatter([root_handler])
+    set_redacting_formatter(logging.getLogger("uvicorn").handlers)
+    set_redacting_formatter(logging.getLogger("uvicorn.access").handlers)
+
+
+def set_redacting_formatter(handlers: list[logging.Handler]) -> None:
+    for handler in handlers:
         handler.setFormatter(RedactingFormatter(LOG_FORMAT))

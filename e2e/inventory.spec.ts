@@ -40,6 +40,21 @@ test('an added item appears with the badge None', async ({ openDevice }) => {
   await expect(getRow(page, /^Road bike/)).toContainText('None');
 });
 
+test('the first error of a form scrolls into view', async ({ openDevice }) => {
+  const { email } = await createOwner();
+  const page = await openDevice({
+    login: email,
+    viewport: { width: 320, height: 568 },
+  });
+  await pressButton(page, 'Add');
+  await fillField(page, 'Name', 'Road bike');
+  await fillField(page, 'Condition notes', 'Gears slip');
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Choose a category.')).toBeInViewport();
+});
+
 test('a 12-month warranty that started 11 months ago is Expiring', async ({
   openDevice,
 }) => {

@@ -14,7 +14,6 @@ export { ErrorBoundary } from './ErrorBoundary/ErrorBoundary';
 export { ErrorState } from './ErrorState/ErrorState';
 export { ErrorText } from './ErrorText/ErrorText';
 export {
-  ChoiceField,
   DateField,
   SegmentedField,
   SwitchField,
@@ -35,8 +34,7 @@ export { Introduction } from './Introduction/Introduction';
 export { PlaceholderRows } from './PlaceholderRows/PlaceholderRows';
 export { ProgressBar } from './ProgressBar/ProgressBar';
 export { ButtonRow } from './Row/ButtonRow';
-export { ChoiceRow } from './Row/ChoiceRow';
-export { Row, type RowProps } from './Row/Row';
+export { Row } from './Row/Row';
 export { RowContainer } from './Row/RowContainer';
 export { SegmentedRow } from './Row/SegmentedRow';
 export { SwitchRow } from './Row/SwitchRow';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { createOwner } from '../support/accounts';
-import { fillField, pickFiles, pressButton } from '../support/actions';
+import { fillField, openTab, pickFiles, pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 
@@ -79,6 +79,17 @@ test('item detail', async ({ openDevice }) => {
   await captureScreen(page, 'inventory/photo-viewer');
 });
 
+test('photos that are not downloaded', async ({ openDevice }) => {
+  const page = await openDevice({ login: 'owner' });
+  await page.getByRole('searchbox').waitFor();
+  await page.context().setOffline(true);
+  await pressButton(page, /^Walking boots/);
+  await captureScreen(page, 'inventory/detail-offline');
+
+  await pressButton(page, /^Condition · 1/);
+  await captureScreen(page, 'inventory/photo-viewer-error');
+});
+
 test('warranty form', async ({ openDevice }) => {
   const page = await openDevice({ login: 'owner' });
   await pressButton(page, /^Road bike/);
@@ -147,7 +158,12 @@ test('long content and failed uploads', async ({ openDevice }) => {
   await page.getByText(/A photo didn’t upload/).waitFor();
   await captureScreen(page, 'inventory/detail-upload-failed');
 
-  await page.getByRole('tab', { name: 'Inventory' }).click();
+  await pressButton(page, 'Edit');
+  await scrollToHeading(page, 'Photos');
+  await captureScreen(page, 'inventory/item-form-upload-failed');
+
+  await pressButton(page, 'Cancel');
+  await openTab(page, 'Inventory');
   await captureScreen(page, 'inventory/list-long-name');
 
   await pressButton(page, /^Sync status/);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@app/api/errors';
 import { type PickSource, usePhotoPicker } from '@app/data/photos';
 import type { PhotoFile } from '@app/domain/records';
-import { type SheetAction, useActionSheet } from '@app/ui';
+import { useActionSheet } from '@app/ui';
 
 /** Why the last attempt added no photo. */
 export interface AddPhotosNotice {
@@ -18,7 +18,6 @@ export interface AddPhotosOptions {
   limitMessage: string;
   /** May return a promise, whose rejection becomes the notice. */
   onAdd: (photos: PhotoFile[]) => unknown;
-  extraActions?: readonly SheetAction[];
 }
 
 interface AddPhotosFlow {
@@ -34,7 +33,6 @@ export function useAddPhotos({
   remainingCount,
   limitMessage,
   onAdd,
-  extraActions = [],
 }: AddPhotosOptions): AddPhotosFlow {
   const { t } = useTranslation('photos');
   const pickPhotos = usePhotoPicker();
@@ -77,7 +75,6 @@ export function useAddPhotos({
           label: t('chooseFromLibrary'),
           onPress: () => addFromSource('library'),
         },
-        ...extraActions,
       ],
     });
 

@@ -13,14 +13,20 @@ const BADGE_PROPS: Record<
   none: { icon: 'shield-off-outline', color: 'secondaryText' },
 };
 
-export function WarrantyBadge({ status }: { status: WarrantyStatus }) {
+interface WarrantyBadgeProps {
+  status: WarrantyStatus;
+  /** Replaces the status word where nothing around it mentions a warranty. */
+  label?: string;
+}
+
+export function WarrantyBadge({ status, label }: WarrantyBadgeProps) {
   const { t } = useTranslation('items');
-  const label = t(`warrantyStatus.${status}`);
+  const statusLabel = t(`warrantyStatus.${status}`);
 
   return (
     <Badge
-      label={label}
-      aria-label={t('warrantyStatusLabel', { status: label })}
+      label={label ?? statusLabel}
+      aria-label={label ?? t('warrantyStatusLabel', { status: statusLabel })}
       {...BADGE_PROPS[status]}
     />
   );

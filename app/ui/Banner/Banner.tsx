@@ -36,26 +36,28 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} color={color} size={18} />
-      <Text role="alert" variant="footnote" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable
-          aria-label={action.label}
-          aria-busy={action.isBusy}
-          disabled={action.isBusy}
-          onPress={() => action.onPress()}
-          style={styles.action}
-        >
-          {action.isBusy ? (
-            <Spinner />
-          ) : (
-            <Text variant="label" style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          )}
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <Text role="alert" variant="footnote" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            aria-busy={action.isBusy}
+            disabled={action.isBusy}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
+            {action.isBusy ? (
+              <Spinner />
+            ) : (
+              <Text variant="label" style={styles.actionLabel}>
+                {action.label}
+              </Text>
+            )}
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -70,7 +72,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.card,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  // With less width than flexBasis for the message, the action wraps under it.
+  message: { flexGrow: 1, flexBasis: 170, paddingVertical: spacing.sm },
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -18,7 +18,6 @@ export interface Action {
 interface ButtonProps extends Action {
   variant?: 'filled' | 'tinted' | 'plain';
   size?: 'large' | 'small';
-  trailingIcon?: IconName;
   isDisabled?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -28,7 +27,6 @@ export function Button({
   label,
   onPress,
   icon,
-  trailingIcon,
   variant = 'filled',
   size = 'large',
   isBusy = false,
@@ -64,9 +62,6 @@ export function Button({
         >
           {label}
         </Text>
-        {trailingIcon && (
-          <Icon name={trailingIcon} color={color} size={iconSize} />
-        )}
       </View>
     </Touchable>
   );

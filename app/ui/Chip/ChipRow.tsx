@@ -20,12 +20,10 @@ export const SelectedChipLayoutContext = createContext<
 
 interface ChipRowProps {
   label: string;
-  /** Shows every chip on several lines instead of scrolling horizontally. */
-  isWrapped?: boolean;
   children: ReactNode;
 }
 
-export function ChipRow({ label, isWrapped = false, children }: ChipRowProps) {
+export function ChipRow({ label, children }: ChipRowProps) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const windowWidth = useWindowDimensions().width;
 
@@ -39,19 +37,7 @@ export function ChipRow({ label, isWrapped = false, children }: ChipRowProps) {
     }
   };
 
-  const chips = (
-    <View
-      role="group"
-      aria-label={label}
-      style={[styles.chips, isWrapped && styles.wrapped]}
-    >
-      {children}
-    </View>
-  );
-
-  return isWrapped ? (
-    chips
-  ) : (
+  return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
@@ -60,7 +46,9 @@ export function ChipRow({ label, isWrapped = false, children }: ChipRowProps) {
       style={styles.scrollView}
     >
       <SelectedChipLayoutContext value={scrollToChip}>
-        {chips}
+        <View role="group" aria-label={label} style={styles.chips}>
+          {children}
+        </View>
       </SelectedChipLayoutContext>
     </ScrollView>
   );
@@ -74,5 +62,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  wrapped: { flexWrap: 'wrap', paddingBottom: spacing.lg },
 });

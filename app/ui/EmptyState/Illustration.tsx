@@ -15,10 +15,11 @@ const SECONDARY_TILES = [
 
 // A translucent tile would barely show on the black page of dark mode.
 function OpaqueTile({ size, ...icon }: ColoredIcon & { size: number }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  const backgroundColor = isDark ? colors.card : colors.page;
 
   return (
-    <View style={{ borderRadius: size / 4, backgroundColor: colors.card }}>
+    <View style={{ borderRadius: size / 4, backgroundColor }}>
       <IconTile {...icon} size={size} />
     </View>
   );

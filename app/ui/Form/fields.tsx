@@ -5,7 +5,6 @@ import {
   useController,
 } from 'react-hook-form';
 
-import { ChoiceRow } from '@app/ui/Row/ChoiceRow';
 import { DateRow, type DateRowProps } from '@app/ui/Row/DateRow';
 import { SegmentedRow } from '@app/ui/Row/SegmentedRow';
 import { SwitchRow, type SwitchRowProps } from '@app/ui/Row/SwitchRow';
@@ -71,19 +70,6 @@ export function SwitchField<Values extends FieldValues, Output>({
 
   return (
     <SwitchRow value={field.value} onChange={field.onChange} {...rowProps} />
-  );
-}
-
-export function ChoiceField<Values extends FieldValues, Output>({
-  control,
-  name,
-  rules,
-  ...rowProps
-}: FieldProps<ChoiceProps<string | number>, Values, Output>) {
-  const { field } = useController({ control, name, rules });
-
-  return (
-    <ChoiceRow value={field.value} onChange={field.onChange} {...rowProps} />
   );
 }
 

@@ -11,10 +11,7 @@ import { RowContainer, type RowContainerProps } from './RowContainer';
 // With less width than this for the text, `trailing` wraps under it.
 const MIN_TEXT_WIDTH = 88;
 
-export interface RowProps extends Omit<
-  RowContainerProps,
-  'style' | 'hasLeadingTile'
-> {
+interface RowProps extends Omit<RowContainerProps, 'style' | 'hasLeadingTile'> {
   title: string;
   subtitle?: string;
   subtitleColor?: ColorName;

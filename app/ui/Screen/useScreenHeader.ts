@@ -1,11 +1,11 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 
 import { useTheme } from '@app/theme';
 
-// Android's app bar has no collapsing title, so its own title is enlarged.
+// Android's app bar has no collapsing title, so a stack's first screen enlarges its own.
 const APP_BAR_TITLE_STYLE = { fontSize: 28, fontWeight: '700' } as const;
 
 export interface ScreenHeaderOptions {
@@ -24,7 +24,9 @@ export function useScreenHeader({
   headerRight,
 }: ScreenHeaderOptions): void {
   const navigation = useNavigation();
+  const route = useRoute();
   const { colors } = useTheme();
+  const isFirstRoute = navigation.getState()?.routes[0]?.key === route.key;
 
   useLayoutEffect(() => {
     const options: NativeStackNavigationOptions = {
@@ -32,7 +34,7 @@ export function useScreenHeader({
       headerLargeTitleEnabled: hasLargeTitle,
       headerRight: headerRight ? () => headerRight : undefined,
     };
-    if (hasLargeTitle && Platform.OS !== 'ios') {
+    if (hasLargeTitle && isFirstRoute && Platform.OS !== 'ios') {
       options.headerTitleStyle = { ...APP_BAR_TITLE_STYLE, color: colors.text };
     }
     if (headerLeft) {
@@ -40,5 +42,13 @@ export function useScreenHeader({
       options.headerTitleAlign = 'center';
     }
     navigation.setOptions(options);
-  }, [navigation, colors, title, hasLargeTitle, headerLeft, headerRight]);
+  }, [
+    navigation,
+    colors,
+    isFirstRoute,
+    title,
+    hasLargeTitle,
+    headerLeft,
+    headerRight,
+  ]);
 }

@@ -13,7 +13,6 @@ export interface SheetAction {
 
 interface ActionSheetOptions {
   title?: string;
-  message?: string;
   actions: readonly SheetAction[];
 }
 
@@ -24,12 +23,11 @@ export function useActionSheet(): (options: ActionSheetOptions) => void {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
-  return ({ title, message, actions }) => {
+  return ({ title, actions }) => {
     Keyboard.dismiss();
     showActionSheetWithOptions(
       {
         title,
-        message,
         options: [...actions.map(action => action.label), t('cancel')],
         cancelButtonIndex: actions.length,
         cancelButtonTintColor: colors.accent,
@@ -47,7 +45,6 @@ export function useActionSheet(): (options: ActionSheetOptions) => void {
         destructiveColor: colors.error,
         textStyle: { ...typography.body, color: colors.text },
         titleTextStyle: { ...typography.sectionHeader, color: colors.text },
-        messageTextStyle: { color: colors.secondaryText },
         containerStyle: {
           paddingTop: title ? 0 : spacing.sm,
           paddingBottom: insets.bottom + spacing.sm,

@@ -1,18 +1,17 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { PhotoImage, useOpenPhotoViewer } from '@app/components/photos';
 import type { LocalPhoto, PhotoKind } from '@app/domain/records';
-import { radii, spacing, useTheme } from '@app/theme';
-import { Section, Text, Touchable } from '@app/ui';
+import { radii, spacing } from '@app/theme';
+import { Section, Touchable } from '@app/ui';
+
+import { GalleryCaption } from './GalleryCaption';
 
 const KIND_ORDER: PhotoKind[] = ['condition', 'issue', 'receipt', 'repair'];
 const ASPECT_RATIO = 16 / 9;
 
 export function PhotoGallery({ photos }: { photos: readonly LocalPhoto[] }) {
-  const { t } = useTranslation('inventory');
-  const { colors } = useTheme();
   const openPhotoViewer = useOpenPhotoViewer();
   const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(windowWidth - 2 * spacing.lg);
@@ -27,15 +26,7 @@ export function PhotoGallery({ photos }: { photos: readonly LocalPhoto[] }) {
         size="full"
         style={{ width, height: width / ASPECT_RATIO }}
       />
-      <View style={[styles.caption, { backgroundColor: colors.scrim }]}>
-        <Text variant="badge" color="onScrim">
-          {t('detail.photoCaption', {
-            kind: t(`detail.photoKind.${photo.kind}`),
-            number: index + 1,
-            total: photos.length,
-          })}
-        </Text>
-      </View>
+      <GalleryCaption photo={photo} index={index} photoCount={photos.length} />
     </Touchable>
   );
 
@@ -61,13 +52,5 @@ const styles = StyleSheet.create({
   gallery: {
     borderRadius: radii.card,
     overflow: 'hidden',
-  },
-  caption: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
   },
 });

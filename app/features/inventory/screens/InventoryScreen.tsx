@@ -2,7 +2,6 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemRow } from '@app/components/items';
-import { OfflineBanner } from '@app/components/network';
 import { useAppDispatch } from '@app/data/hooks';
 import { useInventoryList } from '@app/data/inventory';
 import { syncNow } from '@app/data/sync';
@@ -17,6 +16,7 @@ import { CardCell, EmptyState, ListScreen, SectionHeader } from '@app/ui';
 import { EmptyInventory } from '../components/EmptyInventory';
 import { InventoryFilters } from '../components/InventoryFilters';
 import { InventoryHeaderButtons } from '../components/InventoryHeaderButtons';
+import { InventoryOfflineBanner } from '../components/InventoryOfflineBanner';
 
 /** FlashList has no sections, so each section precedes its entries as a header row. */
 type ListRow = InventorySection | InventoryEntry;
@@ -86,7 +86,7 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
       onRefresh={() => dispatch(syncNow())}
       ListHeaderComponent={
         <>
-          <OfflineBanner message={t('list.offline')} />
+          <InventoryOfflineBanner />
           {hasItems && (
             <InventoryFilters
               counts={counts}

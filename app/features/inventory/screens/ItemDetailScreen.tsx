@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineBanner } from '@app/components/network';
 import { ItemThreadsCard } from '@app/components/threads';
 import { useItem, useItemPhotos } from '@app/data/inventory';
 import type { ScreenProps } from '@app/routes';
@@ -15,6 +14,7 @@ import {
 } from '@app/ui';
 
 import { EmptyGallery } from '../components/EmptyGallery';
+import { InventoryOfflineBanner } from '../components/InventoryOfflineBanner';
 import { ItemFieldsCard } from '../components/ItemFieldsCard';
 import { ItemSummary } from '../components/ItemSummary';
 import { PhotoGallery } from '../components/PhotoGallery';
@@ -57,7 +57,7 @@ export function ItemDetailScreen({
       }
     >
       <ItemSummary item={item} />
-      <OfflineBanner message={t('list.offline')} />
+      <InventoryOfflineBanner />
       {photos.length > 0 ? (
         <PhotoGallery photos={photos} />
       ) : (

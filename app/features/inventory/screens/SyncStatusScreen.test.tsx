@@ -31,6 +31,19 @@ it('names a rejected record and the reason', async () => {
   expect(screen.getByText(/limit of 100,000 records/)).toBeOnTheScreen();
 });
 
+it('opens the form of a rejected record', async () => {
+  const { navigation } = await renderScreen(SyncStatusScreen, {
+    items: [failedItem],
+  });
+
+  await pressButton('Laptop');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ItemForm',
+    params: { itemId: failedItem.id },
+  });
+});
+
 it('syncs a rejected record on Retry', async () => {
   await renderScreen(SyncStatusScreen, { items: [failedItem] });
 

@@ -1,16 +1,14 @@
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { translateErrorCode } from '@app/api/errors';
 import { useAppDispatch } from '@app/data/hooks';
-import { retrySync, useSyncFailures, useSyncStatus } from '@app/data/sync';
+import { retrySync, useSyncStatus } from '@app/data/sync';
 import type { ScreenProps } from '@app/routes';
 import {
   Button,
   Card,
   HeaderButton,
   Illustration,
-  Row,
   ScrollScreen,
   Section,
   Text,
@@ -18,16 +16,14 @@ import {
   ValueRow,
 } from '@app/ui';
 
+import { SyncFailuresCard } from '../components/SyncFailuresCard';
+import { formatSyncTime } from '../formatSyncTime';
 import { SYNC_SUMMARY_ICONS, useSyncSummary } from '../hooks/useSyncSummary';
-
-// A rejected import can fail thousands of records, all for the same reason.
-const MAX_LISTED_FAILURES = 20;
 
 export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
   const { t } = useTranslation(['inventory', 'common']);
   const dispatch = useAppDispatch();
   const { isSyncing, errorCode, lastSyncedAt, pendingCount } = useSyncStatus();
-  const failures = useSyncFailures();
   const summary = useSyncSummary();
   const hasFailed = summary === 'failed';
   useAnnouncement(t(`sync.summary.${summary}`));
@@ -54,11 +50,7 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
         <ValueRow label={t('sync.pendingCount')} value={String(pendingCount)} />
         <ValueRow
           label={t('sync.lastSync')}
-          value={
-            lastSyncedAt
-              ? dayjs(lastSyncedAt).format('D MMM YYYY, HH:mm')
-              : t('sync.never')
-          }
+          value={lastSyncedAt ? formatSyncTime(lastSyncedAt) : t('sync.never')}
         />
       </Card>
       <Section>
@@ -70,21 +62,7 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
           onPress={() => dispatch(retrySync())}
         />
       </Section>
-      {failures.length > 0 && (
-        <Card title={t('sync.failures')} detail={failures.length}>
-          {failures.slice(0, MAX_LISTED_FAILURES).map(failure => (
-            <Row
-              key={failure.id}
-              icon="alert-circle-outline"
-              iconColor="red"
-              title={t(`sync.failureTitle.${failure.type}`, {
-                itemName: failure.itemName,
-              })}
-              subtitle={translateErrorCode(failure.errorCode)}
-            />
-          ))}
-        </Card>
-      )}
+      <SyncFailuresCard />
     </ScrollScreen>
   );
 }

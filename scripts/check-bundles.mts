@@ -1,9 +1,8 @@
 // Builds the iOS and Android release bundles, fails if either contains
 // development code, and compiles both to Hermes bytecode.
-import { execFile } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { relative } from 'node:path';
-import { promisify } from 'node:util';
 
 const PLATFORMS = ['ios', 'android'];
 const OUTPUT_DIRECTORY = 'build/bundles';
@@ -13,19 +12,16 @@ const HERMESC_DIRECTORY =
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 
-const runCommand = promisify(execFile);
-
-async function buildBundle(
-  platform: string,
-  bundlePath: string,
-): Promise<void> {
-  await runCommand(
+function buildBundle(platform: string, bundlePath: string): void {
+  execFileSync(
     'node_modules/.bin/react-native',
     [
       'bundle',
       '--dev=false',
       // Xcode and Gradle leave minification to Hermes.
       '--minify=false',
+      // npm test runs other checks on the remaining cores.
+      '--max-workers=1',
       '--entry-file=index.js',
       `--platform=${platform}`,
       `--bundle-output=${bundlePath}`,
@@ -49,25 +45,23 @@ function checkSources(bundlePath: string): void {
   }
 }
 
-async function compileBundle(bundlePath: string): Promise<void> {
+function compileBundle(bundlePath: string): void {
   const bytecodePath = `${bundlePath}.hbc`;
-  await runCommand(HERMESC_PATH, [
+  execFileSync(HERMESC_PATH, [
     '-emit-binary',
+    // Optimisation takes most of the compile time and accepts the same syntax.
+    '-O0',
     '-w',
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
-  const megabytes = statSync(bytecodePath).size / 1e6;
-  console.log(`${bytecodePath}: ${megabytes.toFixed(1)} MB`);
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-const compilations = [];
 for (const platform of PLATFORMS) {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.jsbundle`;
-  await buildBundle(platform, bundlePath);
+  buildBundle(platform, bundlePath);
   checkSources(bundlePath);
-  // hermesc uses one core, so it runs while Metro builds the next bundle.
-  compilations.push(compileBundle(bundlePath));
+  compileBundle(bundlePath);
+  console.log(`Checked ${bundlePath}`);
 }
-await Promise.all(compilations);

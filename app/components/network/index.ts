@@ -1,1 +1,3 @@
+export { formatAge } from './formatAge';
 export { OfflineBanner } from './OfflineBanner';
+export { OfflineState } from './OfflineState';

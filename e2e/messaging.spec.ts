@@ -1,4 +1,4 @@
-import { pressButton } from './support/actions';
+import { openTab, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
   attachPhotos,
@@ -7,6 +7,7 @@ import {
   createLaptopOwner,
   openComposeRequest,
   sendMessage,
+  sendNumberedMessages,
   sendRequest,
 } from './support/messaging';
 
@@ -100,4 +101,56 @@ test('a request with photos sent offline arrives after reconnecting', async ({
   await expect(
     businessPage.getByRole('button', { name: /^Photo \d of 2/ }).locator('img'),
   ).toHaveCount(2);
+});
+
+test('asking another shop sends the same text and photo', async ({
+  openDevice,
+}) => {
+  const owner = await createLaptopOwner();
+  const page = await openDevice({ login: owner.email });
+  await openComposeRequest(page);
+  await attachPhotos(page, 1);
+  await sendRequest(page, 'The hinge is cracked');
+
+  await pressButton(page, 'Conversation options');
+  await pressButton(page, 'Ask another shop');
+  await pressButton(page, /^Lambeth Logic Boards/);
+  await pressButton(page, 'Message');
+  await pressButton(page, 'Send');
+
+  await expect
+    .poll(async () => (await owner.api.GET('/threads')).data.threads[0])
+    .toMatchObject({
+      businessName: 'Lambeth Logic Boards',
+      lastMessage: {
+        body: 'The hinge is cracked',
+        photoIds: [expect.any(String)],
+      },
+    });
+});
+
+test('a long thread opens at its end and loads older messages on scroll', async ({
+  openDevice,
+}) => {
+  const owner = await createLaptopOwner();
+  const firstPage = await openDevice({ login: owner.email });
+  await openComposeRequest(firstPage);
+  await sendRequest(firstPage, 'The hinge is cracked');
+  await firstPage.getByText(/· Sent$/).waitFor();
+  await firstPage.close();
+  await sendNumberedMessages(owner, 60);
+  const page = await openDevice({ login: owner.email });
+  await openTab(page, 'Messages');
+  await pressButton(page, new RegExp(`^${BUSINESS_NAME}`));
+  const lastMessage = page.getByLabel('You: Message 60', { exact: true });
+  await expect(lastMessage).toBeInViewport();
+
+  await lastMessage.hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -1000);
+    await expect(page.getByLabel('You: The hinge is cracked')).toBeInViewport({
+      timeout: 200,
+    });
+  }).toPass({ intervals: [100] });
 });

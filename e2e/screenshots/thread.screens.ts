@@ -1,7 +1,13 @@
-import { fillField, openTab, pressButton } from '../support/actions';
+import {
+  answerAlert,
+  fillField,
+  openTab,
+  pressButton,
+} from '../support/actions';
 import { test } from '../support/fixtures';
 import {
   attachPhotos,
+  BUSINESS_LOGIN,
   createLaptopOwner,
   openComposeRequest,
   sendMessage,
@@ -74,10 +80,31 @@ test('long and blocked thread', async ({ openDevice }) => {
 
   await pressButton(page, 'Conversation options');
   await pressButton(page, 'Block');
-  await page
-    .getByRole('alertdialog')
-    .getByRole('button', { name: 'Block' })
-    .click();
+  await answerAlert(page, 'Block');
   await page.getByRole('button', { name: 'Unblock' }).waitFor();
   await captureScreen(page, 'messaging/thread-blocked');
+});
+
+test('thread whose messages are not cached', async ({ openDevice }) => {
+  const page = await openDevice({ login: 'business' });
+  await page.route('**/messages', () => {});
+  await pressButton(page, /^Leather saddle bag/);
+  await captureScreen(page, 'messaging/thread-loading');
+
+  await page.getByLabel(/back$/i).click();
+  await page.context().setOffline(true);
+  await pressButton(page, /^Road bike/);
+  await captureScreen(page, 'messaging/thread-offline-uncached');
+});
+
+test('thread of a deleted account', async ({ openDevice }) => {
+  const owner = await createLaptopOwner();
+  const ownerPage = await openDevice({ login: owner.email });
+  await openComposeRequest(ownerPage);
+  await sendRequest(ownerPage, 'The hinge is cracked');
+  const page = await openDevice({ login: BUSINESS_LOGIN });
+  await pressButton(page, new RegExp(`^Laptop · ${owner.displayName}`));
+  await owner.api.DELETE('/account');
+  await page.getByText(/This conversation is closed/).waitFor();
+  await captureScreen(page, 'messaging/thread-closed');
 });

@@ -5,7 +5,8 @@ import { expect, type Page } from '@playwright/test';
 import { WebSocket } from 'ws';
 
 import { createOwner } from './accounts';
-import { fillField, openTab, pickFiles, pressButton } from './actions';
+import { fillField, pickFiles, pressButton } from './actions';
+import { searchByPostcode } from './businesses';
 
 export const BUSINESS_NAME = 'Holborn Laptop Clinic';
 export const BUSINESS_LOGIN = 'holborn-laptop-clinic@example.com';
@@ -32,10 +33,7 @@ export async function createLaptopOwner() {
 }
 
 export async function openComposeRequest(page: Page): Promise<void> {
-  await openTab(page, 'Find repair');
-  await fillField(page, 'Postcode', 'sw1a1aa');
-  await pressButton(page, 'Search');
-  await page.getByRole('radio', { name: 'Computers' }).click();
+  await searchByPostcode(page, 'sw1a1aa', 'Computers');
   await pressButton(page, new RegExp(`^${BUSINESS_NAME}`));
   await pressButton(page, 'Message');
   await page.getByRole('heading', { name: 'Repair request' }).waitFor();
@@ -75,12 +73,23 @@ export async function sendNumberedMessages(
 ): Promise<void> {
   const getThread = async () => (await api.GET('/threads')).data.threads[0];
   const { id: threadId } = await getThread();
-  const socket = new WebSocket(`${process.env.PREVIEW_API_URL}/ws?token=${token}`);
+  const socket = new WebSocket(
+    `${process.env.PREVIEW_API_URL}/ws?token=${token}`,
+  );
   await once(socket, 'open');
   for (let number = 1; number <= messageCount; number += 1) {
     const body = `Message ${number}`;
-    socket.send(JSON.stringify({ type: 'message.send', id: randomUUID(), threadId, body }));
+    socket.send(
+      JSON.stringify({
+        type: 'message.send',
+        id: randomUUID(),
+        threadId,
+        body,
+      }),
+    );
   }
-  await expect.poll(getThread).toMatchObject({ lastMessage: { body: `Message ${messageCount}` } });
+  await expect
+    .poll(getThread)
+    .toMatchObject({ lastMessage: { body: `Message ${messageCount}` } });
   socket.close();
 }

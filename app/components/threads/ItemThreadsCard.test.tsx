@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildThread } from '@test/factories/messaging';
-import { startFakeMessaging } from '@test/fakeMessaging';
+import {
+  installSocketSafeTimers,
+  startFakeMessaging,
+} from '@test/fakeMessaging';
 import { renderScreen } from '@test/render';
 
 import { ItemThreadsCard } from './ItemThreadsCard';
+
+beforeEach(installSocketSafeTimers);
 
 it('lists only the threads about its item', async () => {
   const threads = [

@@ -87,7 +87,7 @@ export function ThreadRow({ entry }: { entry: ThreadListEntry }) {
         <View style={styles.line}>
           <Text
             variant="rowTitle"
-            numberOfLines={1}
+            numberOfLines={2}
             style={[styles.text, isUnread && styles.unreadTitle]}
           >
             {title}
@@ -124,7 +124,7 @@ export function ThreadRow({ entry }: { entry: ThreadListEntry }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.xxs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   text: { flex: 1 },
   unreadTitle: { fontWeight: '700' },
 });

@@ -286,6 +286,7 @@ describe('photos', () => {
   it('delivers a queued message after storage has filled up', async () => {
     const device = await startDevice({ isOnline: false });
     await device.sendMessage({ photos: await pickPhotos(device) });
+    await jest.advanceTimersByTimeAsync(0);
     device.services.keyValueStorage.setFull(true);
 
     device.services.network.setOnline(true);

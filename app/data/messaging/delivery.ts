@@ -21,7 +21,7 @@ import {
   selectQueuedMessages,
   selectThreadQueue,
 } from './slice';
-import { cacheCreatedThread, invalidateThreads } from './threadQueries';
+import { cacheCreatedThread, refreshThreads } from './threadCache';
 
 interface DeliveryContext {
   scope: UserScope;
@@ -39,7 +39,11 @@ function createThread(
   request: ThreadRequest,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, queryClient }) => {
-    if (request.newPhone && !selectUser(getState())?.phone) {
+    // The server shares the profile's number, which must be the one that was typed.
+    if (
+      request.newPhone &&
+      request.newPhone !== selectUser(getState())?.phone
+    ) {
       await dispatch(updateAccount({ phone: request.newPhone }));
       assertSessionOpen(scope.signal);
     }
@@ -126,7 +130,7 @@ function flushThreadQueue(
   context: DeliveryContext,
   threadId: string,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { queryClient }) => {
+  return async (dispatch, getState) => {
     while (selectIsOnline(getState())) {
       const [message] = selectThreadQueue(getState(), threadId);
       if (!message || isFailed(message)) {
@@ -134,7 +138,7 @@ function flushThreadQueue(
       }
       try {
         await dispatch(attemptDelivery(context, message));
-        void invalidateThreads(queryClient);
+        void dispatch(refreshThreads());
       } catch (error) {
         await dispatch(recordFailure(context, message.id, error));
       }

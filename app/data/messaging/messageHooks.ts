@@ -2,7 +2,12 @@ import { useEffect, useMemo } from 'react';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { selectIsForeground } from '@app/data/deviceSlice';
-import { useApi, useAppDispatch, useAppSelector } from '@app/data/hooks';
+import {
+  useApi,
+  useAppDispatch,
+  useAppSelector,
+  useUserScope,
+} from '@app/data/hooks';
 import {
   getReadSequence,
   type Message,
@@ -14,6 +19,8 @@ import {
   flattenMessagePages,
   getMessageListQuery,
 } from './messageQueries';
+import { isFailed } from './queuedMessage';
+import { removeFromQueue } from './queueStorage';
 import { markThreadRead } from './readMarks';
 import { selectThreadQueue, threadBlurred, threadFocused } from './slice';
 import { useRole, useThread } from './threadHooks';
@@ -21,6 +28,7 @@ import { useRole, useThread } from './threadHooks';
 /** The thread's sent messages in sequence, and its unsent ones in queue order. */
 export function useMessages(threadId: string) {
   const dispatch = useAppDispatch();
+  const scope = useUserScope();
   const { thread, isPending, query: threadQuery } = useThread(threadId);
   const query = useInfiniteQuery({
     ...getMessageListQuery(useApi(), threadId),
@@ -37,6 +45,17 @@ export function useMessages(threadId: string) {
       void dispatch(catchUpMessages(threadId, lastSequence));
     }
   }, [dispatch, isBehind, threadId, lastSequence, threadQuery.dataUpdatedAt]);
+
+  // A message whose every ack was lost has failed, yet the server has it.
+  const deliveredId = queue.find(
+    message =>
+      isFailed(message) && messages.some(({ id }) => id === message.id),
+  )?.id;
+  useEffect(() => {
+    if (deliveredId) {
+      void dispatch(removeFromQueue(scope, [deliveredId]));
+    }
+  }, [dispatch, scope, deliveredId]);
 
   return { messages, queue, query };
 }

@@ -9,7 +9,8 @@ import { i18n } from '@app/i18n';
 
 import { formatMessagePreview, formatThreadTitle } from './formatting';
 import { selectFocusedThreadId } from './slice';
-import { findListedThread, getThreadQuery } from './threadQueries';
+import { findListedThread } from './threadCache';
+import { fetchThread } from './threadQueries';
 
 const PERMISSION_REQUESTED_KEY = 'messagePermissionRequested';
 
@@ -45,9 +46,7 @@ export function displayMessageNotification(
     }
     const thread =
       findListedThread(queryClient, message.threadId) ??
-      (await queryClient
-        .ensureQueryData(getThreadQuery(api, message.threadId))
-        .catch(() => null));
+      (await fetchThread(api, message.threadId).catch(() => null));
     if (signal.aborted || !shouldNotify(getState(), message)) {
       return;
     }

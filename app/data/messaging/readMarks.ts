@@ -11,7 +11,8 @@ import {
   type Thread,
 } from '@app/domain/threads';
 
-import { cacheThread, threadKeys } from './threadQueries';
+import { cacheThread } from './threadCache';
+import { threadKeys } from './threadQueries';
 
 const KEY_PREFIX = 'readMarks/';
 

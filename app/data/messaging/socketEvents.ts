@@ -10,11 +10,8 @@ import {
   cancelMessageNotification,
   displayMessageNotification,
 } from './notifications';
-import {
-  flattenThreadPages,
-  getThreadListQuery,
-  invalidateThreads,
-} from './threadQueries';
+import { refreshThreads } from './threadCache';
+import { flattenThreadPages, threadKeys } from './threadQueries';
 
 export const socketOpened = createAction('messaging/socketOpened');
 export const socketEventReceived = createAction<BroadcastEvent>(
@@ -25,7 +22,7 @@ export function handleSocketEvent(
   event: BroadcastEvent,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { queryClient }) => {
-    void invalidateThreads(queryClient);
+    void dispatch(refreshThreads());
     switch (event.type) {
       case 'message.new':
         cacheMessage(queryClient, event.message);
@@ -50,18 +47,12 @@ export function handleSocketEvent(
 
 /** Fetches what arrived while the socket was closed, so that it reads offline. */
 export function catchUpThreads(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, queryClient }) => {
-    const listQuery = getThreadListQuery(api);
-    await invalidateThreads(queryClient);
-    // A list that is on screen has just been refetched.
-    await queryClient.prefetchInfiniteQuery({
-      ...listQuery,
-      staleTime: Infinity,
-    });
+  return async (dispatch, getState, { queryClient }) => {
+    await dispatch(refreshThreads());
 
     const role = selectUser(getState())?.role;
     for (const thread of flattenThreadPages(
-      queryClient.getQueryData(listQuery.queryKey),
+      queryClient.getQueryData(threadKeys.list()),
     )) {
       if (role && thread.lastMessage && getUnreadCount(thread, role) > 0) {
         await dispatch(catchUpMessages(thread.id, thread.lastMessage.sequence));

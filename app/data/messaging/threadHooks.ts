@@ -13,14 +13,13 @@ import type { Role } from '@app/domain/threads';
 import type { components } from '@app/generated/api';
 
 import { selectQueuedMessages, selectThreadQueue } from './slice';
+import { cacheThread, findListedThread } from './threadCache';
 import {
   buildPendingThread,
   buildThreadList,
   matchesFilter,
 } from './threadList';
 import {
-  cacheThread,
-  findListedThread,
   flattenThreadPages,
   getThreadListQuery,
   getThreadQuery,

@@ -9,7 +9,7 @@ import { type ApiClient, getResponseData } from '@app/api/client';
 import type { Thread } from '@app/domain/threads';
 import type { components } from '@app/generated/api';
 
-type ThreadPages = InfiniteData<components['schemas']['ThreadPage']>;
+export type ThreadPages = InfiniteData<components['schemas']['ThreadPage']>;
 
 export interface ThreadFilter {
   unreadOnly?: boolean;
@@ -26,16 +26,29 @@ export const threadKeys = {
   unreadCount: ['threads', 'unreadCount'] as const,
 };
 
+// A thread opened offline must not be older than its row in the list.
+function updateThreadDetail(queryClient: QueryClient, thread: Thread): void {
+  queryClient.setQueryData<Thread>(
+    threadKeys.detail(thread.id),
+    cachedThread => cachedThread && thread,
+  );
+}
+
 export function getThreadListQuery(api: ApiClient, filter: ThreadFilter = {}) {
   return infiniteQueryOptions({
     queryKey: threadKeys.list(filter),
-    queryFn: ({ pageParam: cursor, signal }) =>
-      getResponseData(
+    async queryFn({ client, pageParam: cursor, signal }) {
+      const page = await getResponseData(
         api.GET('/threads', {
           params: { query: { ...filter, cursor } },
           signal,
         }),
-      ),
+      );
+      if (!signal.aborted) {
+        page.threads.forEach(thread => updateThreadDetail(client, thread));
+      }
+      return page;
+    },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     // Offline, a filtered list is derived from the unfiltered one.
@@ -43,13 +56,16 @@ export function getThreadListQuery(api: ApiClient, filter: ThreadFilter = {}) {
   });
 }
 
-export function getThreadQuery(api: ApiClient, id: string) {
+export function fetchThread(api: ApiClient, id: string): Promise<Thread> {
+  return getResponseData(
+    api.GET('/threads/{id}', { params: { path: { id } } }),
+  );
+}
+
+export function getThreadQuery(api: ApiClient, threadId: string) {
   return queryOptions({
-    queryKey: threadKeys.detail(id),
-    queryFn: ({ signal }) =>
-      getResponseData(
-        api.GET('/threads/{id}', { params: { path: { id } }, signal }),
-      ),
+    queryKey: threadKeys.detail(threadId),
+    queryFn: () => fetchThread(api, threadId),
   });
 }
 
@@ -65,59 +81,4 @@ export function getUnreadCountQuery(api: ApiClient) {
 
 export function flattenThreadPages(data: ThreadPages | undefined): Thread[] {
   return data?.pages.flatMap(page => page.threads) ?? [];
-}
-
-export function findListedThread(
-  queryClient: QueryClient,
-  threadId: string,
-): Thread | undefined {
-  return queryClient
-    .getQueriesData<ThreadPages>({ queryKey: threadKeys.lists })
-    .flatMap(([, data]) => flattenThreadPages(data))
-    .find(thread => thread.id === threadId);
-}
-
-/** Writes thread to its own query and to the lists that contain it. */
-export function cacheThread(queryClient: QueryClient, thread: Thread): void {
-  queryClient.setQueryData(threadKeys.detail(thread.id), thread);
-  queryClient.setQueriesData<ThreadPages>(
-    { queryKey: threadKeys.lists },
-    data =>
-      data && {
-        ...data,
-        pages: data.pages.map(page => ({
-          ...page,
-          threads: page.threads.map(entry =>
-            entry.id === thread.id ? thread : entry,
-          ),
-        })),
-      },
-  );
-}
-
-/** Lists thread at once, so that it stays visible after it leaves the queue. */
-export function cacheCreatedThread(
-  queryClient: QueryClient,
-  thread: Thread,
-): void {
-  queryClient.setQueryData(threadKeys.detail(thread.id), thread);
-  queryClient.setQueryData<ThreadPages>(
-    threadKeys.list(),
-    data =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, index) =>
-          index === 0 ? { ...page, threads: [thread, ...page.threads] } : page,
-        ),
-      },
-  );
-}
-
-/** Refetches the thread queries in use and marks the others stale. */
-export async function invalidateThreads(
-  queryClient: QueryClient,
-): Promise<void> {
-  // Invalidation alone would accept a first fetch that began before the change.
-  await queryClient.cancelQueries({ queryKey: threadKeys.all, type: 'active' });
-  await queryClient.invalidateQueries({ queryKey: threadKeys.all });
 }

@@ -60,12 +60,13 @@ export function Conversation({ thread }: { thread: Thread }) {
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={styles.header}
-        contentContainerStyle={styles.headerContent}
       >
-        {entries.length > 0 && <StaleDataBanner query={query} />}
-        {thread.itemSnapshot && (
-          <ThreadHeaderCard thread={thread} snapshot={thread.itemSnapshot} />
-        )}
+        <View style={styles.headerContent}>
+          {entries.length > 0 && <StaleDataBanner query={query} />}
+          {thread.itemSnapshot && (
+            <ThreadHeaderCard thread={thread} snapshot={thread.itemSnapshot} />
+          )}
+        </View>
       </ScrollView>
       {entries.length > 0 || query.isSuccess ? (
         <MessageList
@@ -114,13 +115,9 @@ export function Conversation({ thread }: { thread: Thread }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // At large text sizes the header scrolls, so that messages keep their room.
-  header: {
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: '50%',
-    marginBottom: -spacing.md,
-  },
-  headerContent: { paddingTop: spacing.xs },
+  header: { flexGrow: 0, maxHeight: '65%', marginBottom: spacing.sm },
+  // Cancels the bottom margin that every card has.
+  headerContent: { paddingTop: spacing.xs, marginBottom: -spacing.xl },
   placeholder: { flexGrow: 1 },
   footer: { paddingTop: spacing.sm },
 });

@@ -27,6 +27,11 @@ export function FailedMessageActions({
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
 
+  const reason =
+    errorCode === 'rate_limited'
+      ? t('message.rateLimited')
+      : translateErrorCode(errorCode);
+
   const handleDelete = async () => {
     const isConfirmed = await requestConfirmation({
       title: t(
@@ -53,9 +58,7 @@ export function FailedMessageActions({
 
   return (
     <>
-      <ErrorText
-        message={t('message.failed', { reason: translateErrorCode(errorCode) })}
-      />
+      <ErrorText message={t('message.failed', { reason })} />
       <View style={styles.buttons}>
         <Button
           variant="plain"
@@ -64,7 +67,6 @@ export function FailedMessageActions({
           onPress={handleDelete}
         />
         <Button
-          variant="tinted"
           size="small"
           icon="refresh"
           label={t('common:retry')}

@@ -21,7 +21,7 @@ function getBubbleColors({ isErased, isOwn, status }: TimelineEntry): {
     return { background: 'card', text: 'secondaryText' };
   }
   if (status?.type === 'unsent') {
-    return { background: 'accentTint', text: 'accent' };
+    return { background: 'accentTint', text: 'text' };
   }
   return isOwn
     ? { background: 'accentFill', text: 'onAccent' }

@@ -57,8 +57,8 @@ export function MessageList({
       }
       ListFooterComponent={footer}
       onStartReached={handleStartReached}
+      initialScrollIndex={entries.length - 1}
       maintainVisibleContentPosition={{
-        startRenderingFromBottom: true,
         autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
         animateAutoScrollToBottom: isAnimated,
       }}

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@app/api/errors';
-import { EmptyState, ErrorState, PlaceholderRows } from '@app/ui';
+import { OfflineState } from '@app/components/network';
+import { ErrorState, PlaceholderRows } from '@app/ui';
 
 interface QueryPlaceholderProps {
   query: QueryObserverBaseResult;
@@ -15,16 +16,10 @@ export function QueryPlaceholder({
   query,
   loadingContent = <PlaceholderRows />,
 }: QueryPlaceholderProps) {
-  const { t } = useTranslation(['messaging', 'common']);
+  const { t } = useTranslation('messaging');
 
   if (query.isPaused) {
-    return (
-      <EmptyState
-        icons={[{ icon: 'cloud-off-outline', color: 'gray' }]}
-        title={t('common:offline')}
-        message={t('loadsWhenOnline')}
-      />
-    );
+    return <OfflineState message={t('loadsWhenOnline')} />;
   }
   if (query.isError) {
     return (

@@ -2,17 +2,14 @@ import type { QueryObserverBaseResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@app/api/errors';
-import { OfflineBanner } from '@app/components/network';
-import { formatDay, formatTime } from '@app/components/threads';
-import { useIsOnline, useToday } from '@app/data/hooks';
-import { toCalendarDate } from '@app/domain/dates';
+import { formatAge, OfflineBanner } from '@app/components/network';
+import { useIsOnline } from '@app/data/hooks';
 import { Banner } from '@app/ui';
 
 /** Says why the cached data of query may be out of date, if it may be. */
 export function StaleDataBanner({ query }: { query: QueryObserverBaseResult }) {
   const { t } = useTranslation(['messaging', 'common']);
   const isOnline = useIsOnline();
-  const today = useToday();
 
   if (isOnline && query.isError) {
     return (
@@ -28,10 +25,7 @@ export function StaleDataBanner({ query }: { query: QueryObserverBaseResult }) {
       />
     );
   }
-  const message = t('offlineSince', {
-    day: formatDay(toCalendarDate(query.dataUpdatedAt), today),
-    time: formatTime(query.dataUpdatedAt),
-  });
+  const message = t('offlineSince', { age: formatAge(query.dataUpdatedAt) });
   return (
     <OfflineBanner message={query.data === undefined ? undefined : message} />
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -29,9 +29,13 @@ interface ThreadHeaderCardProps {
   snapshot: ItemSnapshot;
 }
 
+// With less width than this for the summary, the button or badge wraps under it.
+const MIN_SUMMARY_WIDTH = 132;
+
 export function ThreadHeaderCard({ thread, snapshot }: ThreadHeaderCardProps) {
   const { t } = useTranslation(['messaging', 'items']);
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const isOwner = useRole() === 'owner';
   const item = useItem(thread.itemId);
   const [isExpanded, setIsExpanded] = useState(!isOwner);
@@ -54,7 +58,7 @@ export function ThreadHeaderCard({ thread, snapshot }: ThreadHeaderCardProps) {
         <Touchable
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.summary}
+          style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
         >
           <IconTile {...CATEGORY_ICONS[snapshot.category]} />
           <View style={styles.text}>
@@ -81,7 +85,12 @@ export function ThreadHeaderCard({ thread, snapshot }: ThreadHeaderCardProps) {
             </Text>
           </View>
         </Touchable>
-        {!isOwner && <WarrantyBadge status={snapshot.warrantyStatus} />}
+        {!isOwner && (
+          <WarrantyBadge
+            status={snapshot.warrantyStatus}
+            label={t(`thread.warrantyStatus.${snapshot.warrantyStatus}`)}
+          />
+        )}
         {item && (
           <Button
             variant="tinted"
@@ -116,7 +125,7 @@ const styles = StyleSheet.create({
   },
   summary: {
     flexGrow: 1,
-    flexBasis: 140,
+
     minWidth: 0,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -25,13 +25,13 @@ export function ThreadMenuButton({ thread, isPending }: ThreadMenuButtonProps) {
     report,
   } = useThreadActions(thread);
   const isOwner = role === 'owner';
-  const canChange = !isPending && !thread.isClosed;
+  const canBlock = !isPending && !thread.isClosed;
 
   const actions = [
     isOwner && viewBusiness,
     isOwner && askAnotherBusiness,
-    isOwner && canChange && changeSharing,
-    canChange && (isBlockedBy(thread, role) ? unblock : block),
+    isOwner && !isPending && changeSharing,
+    canBlock && (isBlockedBy(thread, role) ? unblock : block),
     !isPending && report,
   ].filter(action => action !== false);
 

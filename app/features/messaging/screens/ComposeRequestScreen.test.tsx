@@ -9,7 +9,10 @@ import {
   THREAD_ID,
 } from '@test/factories/messaging';
 import { buildItem, buildPhoto } from '@test/factories/records';
-import { startFakeMessaging } from '@test/fakeMessaging';
+import {
+  installSocketSafeTimers,
+  startFakeMessaging,
+} from '@test/fakeMessaging';
 import { fillField, pressButton } from '@test/interactions';
 import { renderScreen } from '@test/render';
 
@@ -63,6 +66,8 @@ function switchOn(label: string) {
     fireEvent(screen.getByLabelText(label), 'valueChange', true),
   );
 }
+
+beforeEach(installSocketSafeTimers);
 
 describe('message', () => {
   it('is the condition notes followed by the typed notes', async () => {

@@ -122,6 +122,7 @@ test('listing', async ({ openDevice }) => {
   await captureScreen(page, 'businesses/listing-paused');
 
   await pressButton(page, 'Edit');
+  await page.getByLabel('Business name').waitFor();
   await captureScreen(page, 'businesses/listing-form');
 
   await fillField(page, 'Phone', '12345');
@@ -129,4 +130,17 @@ test('listing', async ({ openDevice }) => {
   await pressButton(page, 'Save');
   await page.getByText('Enter a web address').waitFor();
   await captureScreen(page, 'businesses/listing-form-errors');
+});
+
+test('hidden listing', async ({ openDevice }) => {
+  const page = await openDevice({ login: 'business' });
+  await page.route(DETAIL_URL, async route => {
+    const business = await (await route.fetch()).json();
+    await route.fulfill({
+      json: { ...business, active: false, acceptsMessages: false },
+    });
+  });
+  await openTab(page, 'Listing');
+  await page.getByText('hidden from customers').waitFor();
+  await captureScreen(page, 'businesses/listing-hidden');
 });

@@ -5,7 +5,7 @@ import { useSnackbar } from '@app/ui';
 
 /** The returned function opens url, or shows label when no app handles it. */
 export function useOpenLink(): (url: string, label: string) => Promise<void> {
-  const { t } = useTranslation('businesses');
+  const { t } = useTranslation('common');
   const { links } = usePlatformServices();
   const showSnackbar = useSnackbar();
 

@@ -33,8 +33,12 @@ export function BusinessDetails({
         contactLinks={contactLinks}
         onMessagePress={onMessagePress}
       />
-      <Card>
-        {business.description !== '' && <TextRow text={business.description} />}
+      {business.description !== '' && (
+        <Card>
+          <TextRow text={business.description} />
+        </Card>
+      )}
+      <Card title={t('profile.categories')}>
         {business.categories.map(category => (
           <Row
             key={category}

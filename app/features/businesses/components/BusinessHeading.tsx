@@ -5,7 +5,7 @@ import type { Business } from '@app/domain/businesses';
 import { spacing } from '@app/theme';
 import { Badge, Section, Text } from '@app/ui';
 
-import { formatDistance } from '../format';
+import { formatDistance } from '../formatDistance';
 import { BusinessAvatar } from './BusinessAvatar';
 
 interface BusinessHeadingProps {
@@ -44,7 +44,7 @@ export function BusinessHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center' },
+  heading: { alignItems: 'center', marginTop: spacing.sm },
   name: { alignSelf: 'stretch' },
   details: {
     flexDirection: 'row',

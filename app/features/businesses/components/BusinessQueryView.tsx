@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode, getErrorMessage } from '@app/api/errors';
-import { OfflineBanner } from '@app/components/network';
+import {
+  formatAge,
+  OfflineBanner,
+  OfflineState,
+} from '@app/components/network';
 import type { Business } from '@app/domain/businesses';
 import { EmptyState, ErrorState, PlaceholderRows } from '@app/ui';
-
-import { formatAge } from '../format';
-import { OfflineState } from './OfflineState';
 
 interface BusinessQueryViewProps {
   query: UseQueryResult<Business>;

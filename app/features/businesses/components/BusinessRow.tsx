@@ -4,7 +4,7 @@ import { getCategoryLabel } from '@app/components/categories';
 import { type NearbyBusiness, splitHoursLines } from '@app/domain/businesses';
 import { Row, StatusText, Text } from '@app/ui';
 
-import { formatDistance } from '../format';
+import { formatDistance } from '../formatDistance';
 import { BusinessAvatar } from './BusinessAvatar';
 
 interface BusinessRowProps {
@@ -21,7 +21,7 @@ export function BusinessRow({
   const { t } = useTranslation('businesses');
   const ownership = t(business.isIndependent ? 'independent' : 'chain');
   const categories = business.categories.map(getCategoryLabel).join(', ');
-  const hours = splitHoursLines(business.hoursText).join(' · ');
+  const hours = splitHoursLines(business.hoursText).join('\n');
 
   return (
     <Row
@@ -39,7 +39,7 @@ export function BusinessRow({
       onPress={onPress}
     >
       {hours !== '' && (
-        <Text variant="footnote" color="secondaryText" numberOfLines={2}>
+        <Text variant="footnote" color="secondaryText" numberOfLines={3}>
           {hours}
         </Text>
       )}

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { OfflineBanner } from '@app/components/network';
+import { formatAge, OfflineBanner } from '@app/components/network';
 import type { NearbyBusinessesQuery } from '@app/data/businesses';
 import { useIsOnline } from '@app/data/hooks';
 import { Banner } from '@app/ui';
-
-import { formatAge } from '../format';
 
 /** Gives the age of cached results that could not be refreshed. */
 export function ResultsAgeBanner({ query }: { query: NearbyBusinessesQuery }) {

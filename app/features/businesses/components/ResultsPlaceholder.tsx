@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@app/api/errors';
 import { CATEGORY_ICONS } from '@app/components/categories';
+import { OfflineState } from '@app/components/network';
 import {
   type BusinessSearch,
   type NearbyBusinessesQuery,
@@ -10,7 +11,6 @@ import {
 import { EmptyState, ErrorState, PlaceholderRows } from '@app/ui';
 
 import { getWideningActions } from '../wideningActions';
-import { OfflineState } from './OfflineState';
 
 export interface ResultsSectionProps {
   search: BusinessSearch;

@@ -26,11 +26,13 @@ export function SearchBar({ search }: { search: BusinessSearch }) {
       onPress={() => navigation.navigate('SearchOptions')}
       style={[styles.bar, { backgroundColor: colors.card }]}
     >
-      <Icon
-        name={origin.type === 'device' ? 'crosshairs-gps' : 'map-marker'}
-        color="accent"
-      />
-      <Text style={styles.origin}>{originLabel}</Text>
+      <View style={styles.origin}>
+        <Icon
+          name={origin.type === 'device' ? 'crosshairs-gps' : 'map-marker'}
+          color="accent"
+        />
+        <Text style={styles.originLabel}>{originLabel}</Text>
+      </View>
       <View style={[styles.radius, { backgroundColor: colors.accentTint }]}>
         <Text variant="control" color="accent">
           {t('radius', { radiusKm })}
@@ -45,15 +47,23 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: sizes.row,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
     marginHorizontal: spacing.lg,
     marginBottom: spacing.sm,
     padding: spacing.sm,
     paddingLeft: spacing.md,
     borderRadius: radii.card,
   },
-  origin: { flex: 1 },
+  origin: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  originLabel: { flexShrink: 1 },
   radius: {
     minHeight: sizes.chip,
     flexDirection: 'row',

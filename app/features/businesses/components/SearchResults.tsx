@@ -75,7 +75,11 @@ export function SearchResults({
             onPinPress={handlePinPress}
           />
           <SectionHeader
-            title={t('results.title')}
+            title={t(
+              search.requireMessaging
+                ? 'results.messagingTitle'
+                : 'results.title',
+            )}
             detail={
               query.hasNextPage
                 ? t('results.partialCount', { loadedCount })

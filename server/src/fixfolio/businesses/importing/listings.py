@@ -98,7 +98,7 @@ async def _resolve_position(db: AsyncSession, tags: Mapping[str, str]) -> Positi
 
 
 def _parse_coordinate(name: str, text: str, minimum: float, maximum: float) -> float:
-    message = f"{name} must be between {minimum} and {maximum} (the UK), got {text!r}"
+    message = f"{name} must be decimal degrees from {minimum} to {maximum} (the UK), got {text!r}"
     try:
         # Degrees never have a thousands separator, so a comma is a decimal separator.
         degrees = float(text.replace(",", ".").replace("\N{MINUS SIGN}", "-"))

@@ -27,7 +27,10 @@ function buildBundle(platform: string, bundlePath: string): void {
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
-    { env: { ...process.env, FIXFOLIO_API_URL: 'https://api.example.com' } },
+    {
+      stdio: 'inherit',
+      env: { ...process.env, FIXFOLIO_API_URL: 'https://api.example.com' },
+    },
   );
 }
 
@@ -47,14 +50,18 @@ function checkSources(bundlePath: string): void {
 
 function compileBundle(bundlePath: string): void {
   const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(HERMESC_PATH, [
-    '-emit-binary',
-    // Optimisation takes most of the compile time and accepts the same syntax.
-    '-O0',
-    '-w',
-    `-out=${bytecodePath}`,
-    bundlePath,
-  ]);
+  execFileSync(
+    HERMESC_PATH,
+    [
+      '-emit-binary',
+      // Optimisation takes most of the compile time and accepts the same syntax.
+      '-O0',
+      '-w',
+      `-out=${bytecodePath}`,
+      bundlePath,
+    ],
+    { stdio: 'inherit' },
+  );
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });

@@ -29,12 +29,6 @@ export function createBlobFileService(
   return {
     getUri: store.getUri,
     exists: async path => findPaths(path).length > 0,
-    async list(directory) {
-      const names = findPaths(directory).flatMap(path =>
-        path.slice(directory.length + 1).split('/', 1),
-      );
-      return [...new Set(names)];
-    },
     async move(source, destination) {
       await store.write(destination, readBlob(store, source));
       await store.delete(source);

@@ -21,8 +21,6 @@ export interface FileService {
   /** A URI for an Image source. */
   getUri(path: FilePath): string;
   exists(path: FilePath): Promise<boolean>;
-  /** The names of the entries in directory; empty when it does not exist. */
-  list(directory: FilePath): Promise<string[]>;
   move(source: FilePath, destination: FilePath): Promise<void>;
   copy(source: FilePath, destination: FilePath): Promise<void>;
   /** Removes a file, or a directory recursively. A missing path is ignored. */

@@ -71,8 +71,6 @@ async function withTemporaryFile<T>(
 export const files: FileService = {
   getUri,
   exists,
-  list: async directory =>
-    (await exists(directory)) ? FileSystem.ls(getAbsolutePath(directory)) : [],
   move,
   copy: (source, destination) =>
     withTemporaryFile(async temporaryPath => {

@@ -1,5 +1,6 @@
 import type { PlatformServices } from '../PlatformServices';
 import { alerts } from './alerts';
+import { assertHttpsUrl } from './apiUrl';
 import { DateControl } from './DateControl';
 import { documents } from './documents';
 import { files } from './files';
@@ -22,10 +23,8 @@ export function createNativeServices({
 }: {
   apiUrl: string;
 }): PlatformServices {
-  if (!__DEV__ && !apiUrl.startsWith('https://')) {
-    throw new Error(
-      `FIXFOLIO_API_URL must use https in a release build, got ${apiUrl}`,
-    );
+  if (!__DEV__) {
+    assertHttpsUrl(apiUrl);
   }
   return {
     secureStorage,

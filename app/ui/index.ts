@@ -27,6 +27,10 @@ export { HeaderButton } from './HeaderButton/HeaderButton';
 export { type SheetAction, useActionSheet } from './hooks/useActionSheet';
 export { useAnnouncement } from './hooks/useAnnouncement';
 export { useConfirmation } from './hooks/useConfirmation';
+export {
+  HorizontalScrollView,
+  type ScrollViewRef,
+} from './HorizontalScrollView/HorizontalScrollView';
 export { Icon, type IconName } from './Icon/Icon';
 export { IconButton } from './IconButton/IconButton';
 export { type ColoredIcon, IconTile } from './IconTile/IconTile';

@@ -1,14 +1,18 @@
-import { type ComponentRef, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { PhotoReference } from '@app/data/photos';
 import { radii, sizes, spacing, useTheme } from '@app/theme';
-import { Icon, Touchable } from '@app/ui';
+import {
+  HorizontalScrollView,
+  Icon,
+  type ScrollViewRef,
+  Touchable,
+} from '@app/ui';
 
-import { PhotoImage } from './PhotoImage';
+import { Thumbnail } from './Thumbnail';
 import { UploadRetryButton } from './UploadRetryButton';
-import { useOpenPhotoViewer } from './useOpenPhotoViewer';
 
 interface PhotoStripProps {
   photos: readonly PhotoReference[];
@@ -19,15 +23,12 @@ interface PhotoStripProps {
 export function PhotoStrip({ photos, canRemove, onRemove }: PhotoStripProps) {
   const { t } = useTranslation('photos');
   const { colors } = useTheme();
-  const openPhotoViewer = useOpenPhotoViewer();
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollViewRef = useRef<ScrollViewRef>(null);
 
   return (
-    <ScrollView
+    <HorizontalScrollView
       ref={scrollViewRef}
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+
       onContentSizeChange={() =>
         scrollViewRef.current?.scrollToEnd({ animated: false })
       }
@@ -36,19 +37,7 @@ export function PhotoStrip({ photos, canRemove, onRemove }: PhotoStripProps) {
       {photos.map((photo, index) => (
         <View key={photo.id} style={styles.cell}>
           <View style={styles.thumbnail}>
-            <Touchable
-              aria-label={t('photoLabel', {
-                number: index + 1,
-                total: photos.length,
-              })}
-              onPress={() => openPhotoViewer(photos, index)}
-            >
-              <PhotoImage
-                photo={photo}
-                size="thumbnail"
-                style={styles.thumbnail}
-              />
-            </Touchable>
+            <Thumbnail photo={photo} photos={photos} style={styles.thumbnail} />
             <UploadRetryButton photoId={photo.id} />
           </View>
           <Touchable
@@ -71,7 +60,7 @@ export function PhotoStrip({ photos, canRemove, onRemove }: PhotoStripProps) {
           </Touchable>
         </View>
       ))}
-    </ScrollView>
+    </HorizontalScrollView>
   );
 }
 

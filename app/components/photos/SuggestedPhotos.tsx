@@ -1,10 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { PhotoReference } from '@app/data/photos';
 import type { PhotoFile } from '@app/domain/records';
 import { radii, spacing } from '@app/theme';
-import { RowContainer, Text, Touchable } from '@app/ui';
+import { HorizontalScrollView, RowContainer, Text, Touchable } from '@app/ui';
 
 import { PhotoImage } from './PhotoImage';
 
@@ -33,12 +33,7 @@ export function SuggestedPhotos({
       <Text variant="label" color="secondaryText">
         {t('suggestedTitle')}
       </Text>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.spaced}
-      >
+      <HorizontalScrollView contentContainerStyle={styles.spaced}>
         {unattachedPhotos.map((photo, index) => (
           <Touchable
             key={photo.id}
@@ -52,7 +47,7 @@ export function SuggestedPhotos({
             />
           </Touchable>
         ))}
-      </ScrollView>
+      </HorizontalScrollView>
     </RowContainer>
   );
 }

@@ -1,18 +1,16 @@
-import {
-  type ComponentRef,
-  createContext,
-  type ReactNode,
-  useRef,
-} from 'react';
+import { createContext, type ReactNode, useRef } from 'react';
 import {
   type LayoutChangeEvent,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
 
 import { spacing } from '@app/theme';
+import {
+  HorizontalScrollView,
+  type ScrollViewRef,
+} from '@app/ui/HorizontalScrollView/HorizontalScrollView';
 
 export const SelectedChipLayoutContext = createContext<
   ((event: LayoutChangeEvent) => void) | null
@@ -24,7 +22,7 @@ interface ChipRowProps {
 }
 
 export function ChipRow({ label, children }: ChipRowProps) {
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollViewRef = useRef<ScrollViewRef>(null);
   const windowWidth = useWindowDimensions().width;
 
   const scrollToChip = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
@@ -38,11 +36,9 @@ export function ChipRow({ label, children }: ChipRowProps) {
   };
 
   return (
-    <ScrollView
+    <HorizontalScrollView
       ref={scrollViewRef}
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+
       style={styles.scrollView}
     >
       <SelectedChipLayoutContext value={scrollToChip}>
@@ -50,7 +46,7 @@ export function ChipRow({ label, children }: ChipRowProps) {
           {children}
         </View>
       </SelectedChipLayoutContext>
-    </ScrollView>
+    </HorizontalScrollView>
   );
 }
 

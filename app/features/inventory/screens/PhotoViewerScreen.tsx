@@ -38,6 +38,7 @@ export function PhotoViewerScreen({
         data={photos}
         initialIndex={initialIndex}
         windowSize={3}
+        maxScale={4}
         keyExtractor={photo => photo.id}
         onIndexChange={setCurrentIndex}
         renderItem={(photo, index) => (

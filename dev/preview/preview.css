@@ -47,7 +47,7 @@ textarea {
   field-sizing: content;
 }
 
-/* Without a home-bar inset, the tab bar leaves its labels no room for descenders. */
+/* At its default height, browsers clip the descenders of the tab labels. */
 div:has(> [role='tablist']) {
   height: 58px !important;
 }
@@ -64,6 +64,7 @@ div:has(> input[role='switch']) {
   }
 
   > :nth-child(2) {
+    align-self: center;
     width: 27px !important;
     height: 27px !important;
     margin-left: 2px !important;

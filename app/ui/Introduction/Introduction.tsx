@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@app/theme';
 import { Illustration } from '@app/ui/EmptyState/Illustration';
 import type { ColoredIcon } from '@app/ui/IconTile/IconTile';
 import { Section } from '@app/ui/Section/Section';
@@ -11,7 +14,7 @@ interface IntroductionProps {
 /** An illustration and a sentence above a screen's cards. */
 export function Introduction({ icons, message }: IntroductionProps) {
   return (
-    <Section>
+    <Section style={styles.section}>
       <Illustration icons={icons} />
       <Text variant="callout" color="secondaryText" isCentered>
         {message}
@@ -19,3 +22,7 @@ export function Introduction({ icons, message }: IntroductionProps) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: spacing.xl },
+});

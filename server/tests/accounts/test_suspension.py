@@ -33,3 +33,9 @@ async def test_suspend_reports_an_unknown_account(app):
 
     assert result.exit_code == 1
     assert "no account has the e-mail address or id 'nobody@example.com'" in result.stderr
+
+
+async def test_suspension_closes_the_sockets_of_the_account(owner, owner_socket):
+    await run_command("suspend-user", owner.id)
+
+    assert await owner_socket.receive_close_code() == 1008

@@ -13,11 +13,18 @@ def test_app_refuses_to_start_without_a_secret_key(monkeypatch):
         create_app()
 
 
-@pytest.mark.parametrize("secret_key", ["", "0123456789abcdef", "a" * 64, "changeme" * 8])
+@pytest.mark.parametrize("secret_key", ["0123456789abcdef", "a" * 64, "changeme" * 8])
 def test_app_refuses_to_start_with_a_weak_secret_key(monkeypatch, secret_key):
     monkeypatch.setenv("SECRET_KEY", secret_key)
 
     with pytest.raises(ValidationError, match="SECRET_KEY must have at least 32 characters"):
+        create_app()
+
+
+def test_empty_variable_counts_as_missing(monkeypatch):
+    monkeypatch.setenv("PHOTO_DIRECTORY", "")
+
+    with pytest.raises(ValidationError, match="photo_directory"):
         create_app()
 
 

@@ -1,3 +1,5 @@
+"""Set GENERATED_REQUEST_COUNT to send more requests to each operation."""
+
 import os
 from uuid import UUID
 

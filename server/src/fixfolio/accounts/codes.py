@@ -1,5 +1,6 @@
 """One-time codes that prove access to an e-mail address."""
 
+import hmac
 import secrets
 from dataclasses import dataclass
 from datetime import timedelta
@@ -11,7 +12,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fixfolio.accounts.errors import InvalidCodeError, InvalidEmailChangeCodeError
 from fixfolio.accounts.models import VerificationCode
 from fixfolio.core.errors import ApiError
-from fixfolio.core.hashing import compute_keyed_hash
 from fixfolio.core.mail import MailUnavailableError, send_mail
 from fixfolio.core.rate_limits import (
     RateLimit,
@@ -106,9 +106,15 @@ async def _store_code(
 
 
 def _hash_scope(settings: Settings, purpose: CodePurpose, email: str) -> str:
-    return compute_keyed_hash(settings, f"{purpose.template}:{email}")
+    return _compute_keyed_hash(settings, f"{purpose.template}:{email}")
 
 
 def _hash_code(settings: Settings, email: str, code: str) -> str:
     digits = "".join(code.split())
-    return compute_keyed_hash(settings, f"{email}:{digits}")
+    return _compute_keyed_hash(settings, f"{email}:{digits}")
+
+
+def _compute_keyed_hash(settings: Settings, value: str) -> str:
+    # Without the key, a six-digit code could be recovered from a database dump by enumeration.
+    key = settings.secret_key.get_secret_value().encode()
+    return hmac.new(key, value.encode(), "sha256").hexdigest()

@@ -16,7 +16,7 @@ class DatabaseSettings(BaseSettings):
     """The settings that migrations and operator commands need."""
 
     # Validation errors would otherwise print SECRET_KEY and the passwords in URLs.
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
 

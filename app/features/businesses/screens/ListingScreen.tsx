@@ -37,7 +37,10 @@ export function ListingScreen({ navigation }: ScreenProps<'Listing'>) {
         {business => (
           <>
             {business.active ? (
-              <PauseCard business={business} />
+              <>
+                <PauseCard business={business} />
+                <SectionHeader title={t('listing.preview')} />
+              </>
             ) : (
               <Banner
                 icon="eye-off-outline"
@@ -45,7 +48,6 @@ export function ListingScreen({ navigation }: ScreenProps<'Listing'>) {
                 message={t('listing.inactive', { supportEmail })}
               />
             )}
-            <SectionHeader title={t('listing.preview')} />
             <BusinessDetails
               business={business}
               onMessagePress={() => showSnackbar(t('listing.messageHint'))}

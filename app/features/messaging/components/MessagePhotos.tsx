@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
 
-import { PhotoImage, useOpenPhotoViewer } from '@app/components/photos';
-import { Touchable } from '@app/ui';
+import { Thumbnail } from '@app/components/photos';
 
 import { BUBBLE_RADIUS } from './MessageBubble';
 
@@ -12,31 +10,21 @@ const GRID_WIDTH = 2 * PHOTO_SIZE + PHOTO_GAP;
 
 /** Two photos a row; with an odd count the first has a row to itself. */
 export function MessagePhotos({ photoIds }: { photoIds: string[] }) {
-  const { t } = useTranslation('photos');
-  const openPhotoViewer = useOpenPhotoViewer();
   const photos = photoIds.map(id => ({ id }));
 
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <Touchable
+        <Thumbnail
           key={photo.id}
-          aria-label={t('photoLabel', {
-            number: index + 1,
-            total: photos.length,
-          })}
-          onPress={() => openPhotoViewer(photos, index)}
-        >
-          <PhotoImage
-            photo={photo}
-            size="thumbnail"
-            style={
-              index === 0 && photos.length % 2 === 1
-                ? styles.widePhoto
-                : styles.photo
-            }
-          />
-        </Touchable>
+          photo={photo}
+          photos={photos}
+          style={
+            index === 0 && photos.length % 2 === 1
+              ? styles.widePhoto
+              : styles.photo
+          }
+        />
       ))}
     </View>
   );

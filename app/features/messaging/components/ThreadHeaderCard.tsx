@@ -29,7 +29,7 @@ interface ThreadHeaderCardProps {
   snapshot: ItemSnapshot;
 }
 
-// With less width than this for the summary, the button or badge wraps under it.
+// With less width than this for the summary, the button wraps under it.
 const MIN_SUMMARY_WIDTH = 132;
 
 export function ThreadHeaderCard({ thread, snapshot }: ThreadHeaderCardProps) {
@@ -61,36 +61,38 @@ export function ThreadHeaderCard({ thread, snapshot }: ThreadHeaderCardProps) {
           style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
         >
           <IconTile {...CATEGORY_ICONS[snapshot.category]} />
-          <View style={styles.text}>
-            <View style={styles.title}>
+          <View style={styles.content}>
+            <View style={styles.text}>
+              <View style={styles.title}>
+                <Text
+                  variant="rowTitle"
+                  numberOfLines={hasDetails ? undefined : 1}
+                  style={styles.name}
+                >
+                  {snapshot.name}
+                </Text>
+                <Icon
+                  name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                  color="gray"
+                  size={18}
+                />
+              </View>
               <Text
-                variant="rowTitle"
-                numberOfLines={hasDetails ? undefined : 1}
-                style={styles.name}
+                variant="footnote"
+                color="secondaryText"
+                numberOfLines={hasDetails ? 3 : 1}
               >
-                {snapshot.name}
+                {subtitle}
               </Text>
-              <Icon
-                name={isExpanded ? 'chevron-up' : 'chevron-down'}
-                color="gray"
-                size={18}
-              />
             </View>
-            <Text
-              variant="footnote"
-              color="secondaryText"
-              numberOfLines={hasDetails ? 3 : 1}
-            >
-              {subtitle}
-            </Text>
+            {!isOwner && (
+              <WarrantyBadge
+                status={snapshot.warrantyStatus}
+                label={t(`thread.warrantyStatus.${snapshot.warrantyStatus}`)}
+              />
+            )}
           </View>
         </Touchable>
-        {!isOwner && (
-          <WarrantyBadge
-            status={snapshot.warrantyStatus}
-            label={t(`thread.warrantyStatus.${snapshot.warrantyStatus}`)}
-          />
-        )}
         {item && (
           <Button
             variant="tinted"
@@ -132,7 +134,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  text: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   name: { flexShrink: 1 },
 });

@@ -3,7 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { saveItem } from '@app/data/inventory';
 import { addDays, getToday } from '@app/domain/dates';
 import { queueActionSheetChoice } from '@test/actionSheet';
+import { createDeferredHandler } from '@test/deferredHandler';
 import { buildItem, buildWarranty } from '@test/factories/records';
+import { buildPullResponse } from '@test/factories/sync';
 import { createFakeApi, FakeApiError } from '@test/fakeApi';
 import { fillField, pressButton, pressControl } from '@test/interactions';
 import { renderScreen } from '@test/render';
@@ -51,9 +53,10 @@ describe('without items', () => {
     expect(navigation.getCurrentRoute()?.name).toBe('ItemForm');
   });
 
-  it('shows placeholders instead of the empty state during the first sync', async () => {
+  it('shows placeholders instead of the empty state until the first sync completes', async () => {
     const api = createFakeApi();
-    api.on('get', '/sync', () => new Promise(() => {}));
+    const pull = createDeferredHandler<ReturnType<typeof buildPullResponse>>();
+    api.on('get', '/sync', pull.handleRequest);
 
     await renderScreen(InventoryScreen, { api, hasSynced: false });
 
@@ -61,6 +64,10 @@ describe('without items', () => {
       screen.getByRole('progressbar', { name: 'Loading' }),
     ).toBeOnTheScreen();
     expect(screen.queryByText('Add your first item')).not.toBeOnTheScreen();
+
+    pull.respond(buildPullResponse());
+
+    expect(await screen.findByText('Add your first item')).toBeOnTheScreen();
   });
 
   it('offers Try again when the first sync fails', async () => {

@@ -1,5 +1,6 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const simpleImportSort = require('eslint-plugin-simple-import-sort');
+const typescriptEslint = require('typescript-eslint');
 
 // A layer imports only from the layers after it.
 const LAYERS = [
@@ -80,6 +81,10 @@ function restrictImports(files, restrictions) {
 module.exports = [
   { ignores: ['**/build/', '.data/', 'app/generated/', 'ios/', 'server/'] },
   ...reactNativeConfig,
+  ...typescriptEslint.configs.recommended.map(config => ({
+    ...config,
+    files: ['**/*.mts'],
+  })),
   {
     plugins: { 'simple-import-sort': simpleImportSort },
     rules: {
@@ -101,7 +106,7 @@ module.exports = [
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/consistent-type-imports': [
         'error',

@@ -101,20 +101,20 @@ def mailbox(smtp_server):
 
 @pytest.fixture
 def override_settings(app, settings):
-    def override(**values):
+    def set_values(**values):
         app.state.settings = Settings(**{**dict(settings), **values})
         return app.state.settings
 
-    yield override
+    yield set_values
     app.state.settings = settings
 
 
 @pytest.fixture
 def create_client(app):
-    def create(headers=None):
+    def create_asgi_client(headers=None):
         return AsyncClient(transport=ASGITransport(app), base_url="http://test", headers=headers)
 
-    return create
+    return create_asgi_client
 
 
 @pytest.fixture
@@ -124,13 +124,13 @@ def client(create_client):
 
 @pytest.fixture
 def create_account(db, settings, create_client):
-    async def create(**overrides):
+    async def create_signed_in_account(**overrides):
         user = await create_user(db, **overrides)
         token = await create_session(db, settings, user)
         await db.commit()
         return Account(user, token, create_client(build_auth_headers(token)))
 
-    return create
+    return create_signed_in_account
 
 
 @pytest.fixture

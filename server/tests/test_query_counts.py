@@ -17,12 +17,12 @@ async def add_rows_to_every_list(db, owner, thread_id, row_count):
 
 @pytest.fixture
 def count_queries(owner, executed_statements):
-    async def count(path):
+    async def count_route_queries(path):
         executed_statements.clear()
         (await owner.client.get(path)).raise_for_status()
         return len(executed_statements)
 
-    return count
+    return count_route_queries
 
 
 @pytest.mark.parametrize(

@@ -1,12 +1,11 @@
 import asyncio
-from collections import Counter
 
 import pytest
 
 from fixfolio.core.rate_limits import RateLimitCounter
 from tests.factories.accounts import request_code, sign_in, verify_code
 from tests.support.ports import find_free_port
-from tests.support.responses import get_error
+from tests.support.responses import count_statuses, get_error
 from tests.support.timestamps import backdate_column
 
 EMAIL = "ada@example.com"
@@ -22,10 +21,6 @@ async def post_wrong_codes(client, attempt_count):
     return await asyncio.gather(
         *(verify_code(client, EMAIL, "wrong") for _ in range(attempt_count))
     )
-
-
-def count_statuses(responses):
-    return Counter(response.status_code for response in responses)
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ from tests.support.responses import get_error
 from tests.support.timestamps import backdate_column
 
 
-async def fetch_socket_token(account):
+async def create_socket_token(account):
     response = await account.client.post("/auth/socket-token")
     return response.json()["token"]
 
@@ -67,7 +67,7 @@ async def test_token_signed_with_another_key_is_refused(owner, override_settings
 
 
 async def test_socket_token_authenticates_a_socket(db, settings, owner):
-    socket_token = await fetch_socket_token(owner)
+    socket_token = await create_socket_token(owner)
 
     authentication = await authenticate_socket(db, settings, socket_token)
 
@@ -75,7 +75,7 @@ async def test_socket_token_authenticates_a_socket(db, settings, owner):
 
 
 async def test_socket_token_expires_within_60_seconds(owner):
-    socket_token = await fetch_socket_token(owner)
+    socket_token = await create_socket_token(owner)
 
     claims = jwt.decode(socket_token, options={"verify_signature": False})
 
@@ -83,7 +83,7 @@ async def test_socket_token_expires_within_60_seconds(owner):
 
 
 async def test_socket_token_is_refused_as_a_bearer_token(client, owner):
-    socket_token = await fetch_socket_token(owner)
+    socket_token = await create_socket_token(owner)
 
     response = await client.get("/account", headers=build_auth_headers(socket_token))
 

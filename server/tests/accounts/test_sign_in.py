@@ -6,7 +6,7 @@ from fixfolio.accounts.models import VerificationCode
 from tests.factories.accounts import build_auth_headers, request_code, sign_in, verify_code
 from tests.support.databases import dump_tables
 from tests.support.mail import get_html_body, get_text_body
-from tests.support.responses import get_error
+from tests.support.responses import count_statuses, get_error
 from tests.support.timestamps import backdate_column
 
 EMAIL = "ada@example.com"
@@ -121,4 +121,4 @@ async def test_concurrent_use_of_one_code_succeeds_once(client, mailbox):
 
     responses = await asyncio.gather(*(verify_code(client, EMAIL, code) for _ in range(4)))
 
-    assert sorted(response.status_code for response in responses) == [200, 401, 401, 401]
+    assert count_statuses(responses) == {200: 1, 401: 3}

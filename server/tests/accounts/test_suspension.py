@@ -1,3 +1,5 @@
+from websockets import CloseCode
+
 from tests.factories.accounts import sign_in
 from tests.support.commands import run_command
 from tests.support.responses import get_error
@@ -38,4 +40,4 @@ async def test_suspend_reports_an_unknown_account(app):
 async def test_suspension_closes_the_sockets_of_the_account(owner, owner_socket):
     await run_command("suspend-user", owner.id)
 
-    assert await owner_socket.receive_close_code() == 1008
+    assert await owner_socket.receive_close_code() == CloseCode.POLICY_VIOLATION

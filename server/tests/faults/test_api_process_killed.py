@@ -9,7 +9,7 @@ from websockets import ConnectionClosed
 
 from tests.factories.inventory import build_item, build_warranty, pull_changes, push_changes
 from tests.factories.photos import post_photo, upload_photo
-from tests.support.faults import lock_table
+from tests.support.locks import lock_table, wait_for_blocked_backend
 from tests.support.processes import run_api_process
 from tests.support.threads import get_messages, get_thread
 
@@ -27,16 +27,16 @@ async def process_client(api_process, owner):
 
 
 @pytest.fixture
-def kill_during_write(api_process, database_url):
-    async def kill(table_name, request):
-        async with lock_table(database_url, table_name) as lock:
+def kill_during_write(api_process, db):
+    async def kill_process(table_name, request):
+        async with lock_table(db, table_name):
             task = asyncio.create_task(request)
-            await lock.wait_for_writer()
+            await wait_for_blocked_backend(db)
             api_process.kill()
         with pytest.raises((httpx.TransportError, ConnectionClosed)):
             await task
 
-    return kill
+    return kill_process
 
 
 async def test_pushed_records_are_stored_once(owner, process_client, kill_during_write):

@@ -1,7 +1,7 @@
 import pytest
 from websockets import CloseCode
 
-from tests.support.faults import simulate_database_outage
+from tests.support.databases import simulate_database_outage
 from tests.support.processes import run_api_process
 
 

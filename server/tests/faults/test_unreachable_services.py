@@ -30,7 +30,7 @@ async def contains_text(path, text):
 
 
 @pytest.mark.parametrize("job", [send_unread_emails, send_report_emails])
-async def test_email_is_sent_once_smtp_is_back(
+async def test_email_is_sent_once_smtp_is_reachable(
     db, settings, override_settings, closed_address, mailbox, owner, thread_id, job
 ):
     await owner.client.post(f"/threads/{thread_id}/reports", json={"reason": "spam"})
@@ -43,7 +43,7 @@ async def test_email_is_sent_once_smtp_is_back(
 
 
 @pytest.mark.usefixtures("settings")
-async def test_worker_reconnects_once_redis_is_back(reserved_socket, closed_address, tmp_path):
+async def test_worker_reconnects_once_redis_is_reachable(reserved_socket, closed_address, tmp_path):
     log_path = tmp_path / "worker.log"
     log_path.touch()
     arguments = ("-m", "celery", "--app", "fixfolio.worker", "worker", "--pool", "solo")

@@ -2,8 +2,6 @@ from uuid import uuid4
 
 import pytest
 
-from fixfolio.accounts.models import Role
-from tests.factories.businesses import create_business
 from tests.factories.messaging import build_thread_request
 from tests.factories.photos import upload_photo
 from tests.support.operations import OPERATIONS
@@ -89,11 +87,8 @@ async def test_resource_is_404_for_another_owner(request_existing_resource, othe
 
 @parametrize_operation(ROUTES_WITH_PRIVATE_RESOURCE - OWNER_ROUTES)
 async def test_resource_is_404_for_staff_of_another_business(
-    db, create_account, request_existing_resource, operation
+    request_existing_resource, other_staff, operation
 ):
-    other_business = await create_business(db)
-    other_staff = await create_account(role=Role.BUSINESS, business_id=other_business.id)
-
     response = await request_existing_resource(other_staff, operation)
 
     assert response.status_code == 404

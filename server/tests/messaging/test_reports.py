@@ -1,6 +1,9 @@
+import asyncio
+
 from fixfolio.messaging.tasks import send_report_emails
 from tests.factories.messaging import create_message
 from tests.support.mail import get_text_body
+from tests.support.responses import count_statuses
 
 REPORT = {"reason": "scam", "details": "Asked for my card number"}
 
@@ -46,3 +49,11 @@ async def test_blocked_side_can_report(owner, staff, thread_id):
     response = await owner.client.post(f"/threads/{thread_id}/reports", json=REPORT)
 
     assert response.status_code == 204
+
+
+async def test_account_can_send_30_reports_a_day(owner, thread_id):
+    requests = [owner.client.post(f"/threads/{thread_id}/reports", json=REPORT) for _ in range(31)]
+
+    responses = await asyncio.gather(*requests)
+
+    assert count_statuses(responses) == {204: 30, 429: 1}

@@ -14,12 +14,12 @@ pytestmark = pytest.mark.usefixtures("thread_id")
 
 @pytest.fixture
 def run_job(session_factory, settings):
-    async def run(elapsed_minutes=6):
+    async def run_after(elapsed_minutes=6):
         async with session_factory() as db:
             await backdate_column(db, Message.sent_at, minutes=elapsed_minutes)
             await send_unread_emails(db, settings)
 
-    return run
+    return run_after
 
 
 def get_recipients(mailbox):

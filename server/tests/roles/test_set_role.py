@@ -1,9 +1,11 @@
 import asyncio
 
 import pytest
+from websockets import CloseCode
 
 from tests.factories.businesses import create_business, create_invite_code
 from tests.factories.inventory import build_item
+from tests.factories.messaging import create_thread
 from tests.support.responses import get_error
 
 
@@ -12,7 +14,7 @@ async def join_business(account, invite_code):
     return await account.client.put("/account/role", json=choice)
 
 
-async def fetch_role(account):
+async def get_role(account):
     user = (await account.client.get("/account")).json()
     return user["role"], user["businessId"]
 
@@ -30,19 +32,19 @@ async def invite_code(db, business):
 async def test_new_account_becomes_an_owner(new_account):
     await new_account.client.put("/account/role", json={"role": "owner"})
 
-    assert await fetch_role(new_account) == ("owner", None)
+    assert await get_role(new_account) == ("owner", None)
 
 
 async def test_invite_code_makes_a_new_account_staff(new_account, business, invite_code):
     await join_business(new_account, invite_code)
 
-    assert await fetch_role(new_account) == ("business", str(business.id))
+    assert await get_role(new_account) == ("business", str(business.id))
 
 
 async def test_invite_code_makes_an_empty_owner_account_staff(owner, business, invite_code):
     await join_business(owner, invite_code)
 
-    assert await fetch_role(owner) == ("business", str(business.id))
+    assert await get_role(owner) == ("business", str(business.id))
 
 
 async def test_same_account_can_repeat_its_invite_code(new_account, invite_code):
@@ -63,7 +65,7 @@ async def test_wrong_invite_code_leaves_the_role_unset(new_account):
     response = await join_business(new_account, "AAAA-AAAA-AAAA")
 
     assert get_error(response) == (400, "invalid_invite_code")
-    assert await fetch_role(new_account) == (None, None)
+    assert await get_role(new_account) == (None, None)
 
 
 async def test_correct_code_is_refused_after_10_wrong_codes(new_account, invite_code):
@@ -103,7 +105,7 @@ async def test_staff_cannot_become_an_owner(staff):
     assert get_error(response) == (409, "already_staff")
 
 
-async def test_staff_cannot_use_up_the_invite_of_another_business(db, staff, new_account):
+async def test_staff_cannot_redeem_the_invite_of_another_business(db, staff, new_account):
     invite_code = await create_invite_code(db, await create_business(db))
 
     response = await join_business(staff, invite_code)
@@ -112,7 +114,18 @@ async def test_staff_cannot_use_up_the_invite_of_another_business(db, staff, new
     assert (await join_business(new_account, invite_code)).status_code == 200
 
 
-async def test_role_change_closes_the_sockets_of_the_account(owner, owner_socket, invite_code):
+async def test_joining_a_business_closes_the_sockets_of_the_account(
+    owner, owner_socket, invite_code
+):
     await join_business(owner, invite_code)
 
-    assert await owner_socket.receive_close_code() == 1008
+    assert await owner_socket.receive_close_code() == CloseCode.POLICY_VIOLATION
+
+
+async def test_becoming_an_owner_keeps_the_socket_open(db, connect_socket, new_account, staff):
+    socket = await connect_socket(new_account.token)
+    await new_account.client.put("/account/role", json={"role": "owner"})
+
+    thread_id = await create_thread(db, new_account.user, staff.user.business_id)
+
+    assert (await socket.receive_event("message.new"))["message"]["threadId"] == str(thread_id)

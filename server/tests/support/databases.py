@@ -1,6 +1,6 @@
 import asyncio
 import os
-from contextlib import contextmanager
+from contextlib import asynccontextmanager, contextmanager
 from urllib.parse import urlsplit
 from uuid import uuid4
 
@@ -26,6 +26,21 @@ def create_temporary_database(synchronous_commit="off"):
         yield f"{server.scheme}://{server.netloc}/{name}?{server.query}".removesuffix("?")
     finally:
         asyncio.run(_execute_on_server(f"DROP DATABASE {name} WITH (FORCE)"))
+
+
+@asynccontextmanager
+async def simulate_database_outage(database_url):
+    """Drop the connections to one test database and refuse new ones, as a restart would."""
+    name = urlsplit(database_url).path.removeprefix("/")
+    await _execute_on_server(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+    try:
+        await _execute_on_server(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            f"WHERE datname = '{name}' AND backend_type = 'client backend'"
+        )
+        yield
+    finally:
+        await _execute_on_server(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
 
 
 async def dump_tables(db):

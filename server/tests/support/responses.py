@@ -1,3 +1,10 @@
+from collections import Counter
+
+
 def get_error(response):
     """Return the status and error code of `response`, for comparison in one assertion."""
     return response.status_code, response.json().get("code")
+
+
+def count_statuses(responses):
+    return Counter(response.status_code for response in responses)

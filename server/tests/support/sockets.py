@@ -45,9 +45,12 @@ class SocketClient:
         """Send `thread.read` and wait until the server has handled it."""
         frame = {"type": "thread.read", "threadId": str(thread_id), "sequence": sequence}
         await self.send_frame(frame)
-        # `thread.read` has no ack, but frames are handled in order and an empty one is refused.
-        await self.send_frame({})
-        await self.receive_event("message.error")
+        # `thread.read` has no ack, but the server handles frames in order.
+        await self.send_ping()
+
+    async def send_ping(self):
+        await self.send_frame({"type": "ping"})
+        return await self.receive_event("pong")
 
     async def receive_event(self, *event_types):
         """Return the earliest event with one of `event_types`."""

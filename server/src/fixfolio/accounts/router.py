@@ -55,9 +55,9 @@ async def get_account(user: CurrentUser, settings: AppSettings) -> UserResponse:
 
 @router.patch("/account")
 async def update_account(
-    body: UserUpdate, user: CurrentUser, settings: AppSettings
+    body: UserUpdate, user: CurrentUser, db: DbSession, settings: AppSettings
 ) -> UserResponse:
-    service.update_profile(user, body)
+    await service.update_profile(db, user, body)
     return service.build_user_response(user, settings)
 
 

@@ -3,17 +3,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    SQLColumnExpression,
-    Text,
-    bindparam,
-    cast,
-    delete,
-    func,
-    select,
-    update,
-)
+from sqlalchemy import CTE, ColumnElement, Text, bindparam, cast, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.accounts.errors import AccountDeletedError, AccountSuspendedError, UnauthorizedError
@@ -25,7 +15,7 @@ SESSION_IDLE_TIMEOUT = timedelta(days=90)
 # `last_used_at` is written at most this often, so that most requests write nothing.
 LAST_USED_UPDATE_INTERVAL = timedelta(hours=1)
 # PostgreSQL NOTIFY channel. The payload is the id of a session whose sockets must close.
-SESSION_REVOKED_CHANNEL = "session_revoked"
+CLOSE_SOCKETS_CHANNEL = "close_sockets"
 
 # An outer join, because a deleted account has no sessions and must still be recognised.
 _SELECT_USER_AND_SESSION = (
@@ -78,7 +68,7 @@ async def revoke_expired_sessions(db: AsyncSession) -> None:
 
 async def close_user_sockets(db: AsyncSession, user_id: UUID) -> None:
     """Make the user's sockets authenticate again. The sessions stay valid."""
-    await db.execute(select(_notify_revoked(UserSession.id)).where(UserSession.user_id == user_id))
+    await _close_sockets(db, select(UserSession.id).where(UserSession.user_id == user_id).cte())
 
 
 async def _authenticate_token(
@@ -107,9 +97,8 @@ async def _authenticate_token(
 
 
 async def _revoke_sessions(db: AsyncSession, condition: ColumnElement[bool]) -> None:
-    revoked = delete(UserSession).where(condition).returning(UserSession.id).cte()
-    await db.execute(select(_notify_revoked(revoked.c.id)))
+    await _close_sockets(db, delete(UserSession).where(condition).returning(UserSession.id).cte())
 
 
-def _notify_revoked(session_id: SQLColumnExpression[UUID]) -> ColumnElement[None]:
-    return func.pg_notify(SESSION_REVOKED_CHANNEL, cast(session_id, Text))
+async def _close_sockets(db: AsyncSession, sessions: CTE) -> None:
+    await db.execute(select(func.pg_notify(CLOSE_SOCKETS_CHANNEL, cast(sessions.c.id, Text))))

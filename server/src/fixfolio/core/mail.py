@@ -67,8 +67,8 @@ async def _deliver_message(message: EmailMessage, smtp_url: AnyUrl) -> None:
             message,
             hostname=smtp_url.host,
             port=smtp_url.port,
-            username=smtp_url.username and unquote(smtp_url.username),
-            password=smtp_url.password and unquote(smtp_url.password),
+            username=unquote(smtp_url.username) if smtp_url.username else None,
+            password=unquote(smtp_url.password) if smtp_url.password else None,
             use_tls=uses_implicit_tls,
             # STARTTLS is mandatory before a password is sent, and opportunistic otherwise.
             start_tls=True if smtp_url.password and not uses_implicit_tls else None,

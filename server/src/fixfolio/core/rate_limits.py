@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Interval, bindparam, case, delete, func, update
+from sqlalchemy import Interval, bindparam, case, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -101,7 +101,9 @@ async def limit_failed_attempts(
 
 
 async def delete_expired_counters(db: AsyncSession) -> None:
-    await db.execute(delete(RateLimitCounter).where(_IS_EXPIRED))
+    # Waiting for a locked row could deadlock with a request that increments two counters.
+    expired_keys = select(RateLimitCounter.key).where(_IS_EXPIRED).with_for_update(skip_locked=True)
+    await db.execute(delete(RateLimitCounter).where(RateLimitCounter.key.in_(expired_keys)))
 
 
 def _build_key(limit: RateLimit, subject: str | UUID) -> str:

@@ -1,5 +1,6 @@
 import logging
 from datetime import UTC, datetime
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -8,7 +9,7 @@ from fixfolio.accounts.service import lock_user
 from fixfolio.accounts.sessions import revoke_user_sessions
 from fixfolio.businesses.staff import deactivate_if_unreachable
 from fixfolio.inventory.service import erase_inventory
-from fixfolio.messaging.account_data import close_threads, erase_messages
+from fixfolio.messaging.account_data import close_threads, erase_messaging_data
 from fixfolio.photos.cleanup import erase_photo_files
 from fixfolio.photos.storage import PhotoStorage
 
@@ -17,7 +18,7 @@ logger = logging.getLogger(__name__)
 
 async def request_deletion(db: AsyncSession, user: User) -> None:
     """End all access to the account and release its e-mail address. A job erases the rest."""
-    await lock_user(db, user)
+    await lock_user(db, user.id)
     await close_threads(db, user)
     await revoke_user_sessions(db, user.id)
     business_id = user.business_id
@@ -30,12 +31,11 @@ async def request_deletion(db: AsyncSession, user: User) -> None:
     logger.info("Deletion requested for user %s", user.id)
 
 
-async def erase_account(db: AsyncSession, storage: PhotoStorage, user: User) -> None:
+async def erase_account(db: AsyncSession, storage: PhotoStorage, user_id: UUID) -> None:
     """Erase everything that a deleted account stored. Safe to repeat after an interruption."""
-    await erase_messages(db, user.id)
-    await erase_inventory(db, user.id)
-    await erase_photo_files(db, storage, user.id)
-    _clear_profile(user)
+    await erase_messaging_data(db, user_id)
+    await erase_inventory(db, user_id)
+    await erase_photo_files(db, storage, user_id)
 
 
 def _clear_profile(user: User) -> None:

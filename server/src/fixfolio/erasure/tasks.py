@@ -33,8 +33,8 @@ async def erase_deleted_accounts(db: AsyncSession, settings: Settings) -> None:
     )
     for user_id in user_ids.all():
         try:
-            await erase_account(db, storage, await db.get_one(User, user_id))
-            await _mark_erased(db, user_id)
+            await erase_account(db, storage, user_id)
+            await _mark_erased_if_final(db, user_id)
             await db.commit()
         except Exception:
             logger.exception("Erasure of user %s failed; the next run retries it", user_id)
@@ -51,7 +51,7 @@ async def remove_expired_data(db: AsyncSession, settings: Settings) -> None:
     )
 
 
-async def _mark_erased(db: AsyncSession, user_id: UUID) -> None:
+async def _mark_erased_if_final(db: AsyncSession, user_id: UUID) -> None:
     await db.execute(
         update(User)
         .where(User.id == user_id, User.deletion_requested_at < func.now() - MAX_REQUEST_DURATION)

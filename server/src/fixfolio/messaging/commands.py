@@ -22,7 +22,7 @@ commands = typer.Typer()
 
 @commands.command()
 def list_businesses() -> None:
-    """Print the businesses as tab-separated values, the one with the oldest unread first."""
+    """Print the businesses as tab-separated values, sorted by oldest unread message."""
     staff = (
         select(User.business_id, func.count().label("staff_count"))
         .group_by(User.business_id)

@@ -24,6 +24,16 @@ class MarkThreadReadEvent(ApiModel):
     sequence: SequenceNumber
 
 
+class PingEvent(ApiModel):
+    """A heartbeat for JavaScript clients, which cannot send or observe control frames."""
+
+    type: Literal["ping"]
+
+
+class PongEvent(ApiModel):
+    type: Literal["pong"] = "pong"
+
+
 class MessageAckEvent(ApiModel):
     type: Literal["message.ack"] = "message.ack"
     id: UUID
@@ -54,9 +64,14 @@ class ThreadUpdatedEvent(ApiModel):
     thread_id: UUID
 
 
-AnyClientEvent = MessageSendEvent | MarkThreadReadEvent
+AnyClientEvent = MessageSendEvent | MarkThreadReadEvent | PingEvent
 AnyServerEvent = (
-    MessageAckEvent | MessageErrorEvent | MessageNewEvent | ThreadReadEvent | ThreadUpdatedEvent
+    MessageAckEvent
+    | MessageErrorEvent
+    | MessageNewEvent
+    | ThreadReadEvent
+    | ThreadUpdatedEvent
+    | PongEvent
 )
 
 

@@ -23,7 +23,7 @@ from fixfolio.messaging.notifications import (
     send_notifications,
 )
 from fixfolio.messaging.participants import Participant
-from fixfolio.messaging.queries import load_thread
+from fixfolio.messaging.queries import lock_thread
 from fixfolio.photos.service import get_uploaded_photo_files
 
 MAX_PHOTOS_PER_MESSAGE = 6
@@ -39,7 +39,7 @@ async def send_message(
     """Append a message and notify every socket but `connection_id`. Idempotent by `event.id`."""
     _validate_content(event)
     # The row lock serialises a thread's messages, so they commit in sequence order.
-    thread = await load_thread(db, sender, event.thread_id, for_update=True)
+    thread = await lock_thread(db, sender, event.thread_id)
     if stored_message := await db.get(Message, (thread.id, event.id)):
         return stored_message
 
@@ -59,7 +59,7 @@ async def send_message(
         sent_at=datetime.now(UTC),
     )
     db.add(message)
-    _set_last_message(thread, message)
+    _update_thread_summary(thread, message)
     reference = MessageReference(
         thread_id=thread.id, message_id=message.id, sender_connection_id=connection_id
     )
@@ -71,13 +71,13 @@ async def mark_thread_read(
     db: AsyncSession, reader: Participant, thread_id: UUID, sequence: int
 ) -> None:
     """Advance the read position of the reader's side to `sequence`. It never moves back."""
-    thread = await load_thread(db, reader, thread_id, for_update=True)
+    thread = await lock_thread(db, reader, thread_id)
     side = reader.side
     read_sequence = min(sequence, thread.last_sequence)
     unread_count = select(func.count()).where(
         Message.thread_id == thread_id,
         Message.sequence > read_sequence,
-        Message.sender_role != side.role,
+        side.is_received_message,
     )
     updated_id = await db.scalar(
         update(Thread)
@@ -120,7 +120,7 @@ async def _attach_photos(db: AsyncSession, sender: Participant, event: MessageSe
     )
 
 
-def _set_last_message(thread: Thread, message: Message) -> None:
+def _update_thread_summary(thread: Thread, message: Message) -> None:
     thread.last_sequence = message.sequence
     thread.last_message_at = message.sent_at
     if message.sender_role is Role.OWNER:

@@ -57,7 +57,7 @@ class Thread(Base):
 
 
 class Message(Base):
-    """Erasure keeps the row without its content, because clients take a gap for a lost message."""
+    """Erasure keeps the row without its content, because clients refetch a gap in `sequence`."""
 
     __tablename__ = "messages"
     __table_args__ = (UniqueConstraint("thread_id", "sequence"),)
@@ -95,7 +95,7 @@ class Report(Base):
     last_sequence: Mapped[int]
     reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # Null when an owner reports a business whose staff have not written in the thread.
-    reported_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    reported_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     reason: Mapped[ReportReason]
     details: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())

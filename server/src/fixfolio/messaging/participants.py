@@ -28,12 +28,16 @@ class ThreadSide:
         return self.unread_count > literal_column("0")
 
     @property
+    def is_received_message(self) -> ColumnElement[bool]:
+        """The other side sent the message, and it has not been erased."""
+        return and_(Message.sender_role != self.role, Message.sender_id.is_not(None))
+
+    @property
     def is_unread_message(self) -> ColumnElement[bool]:
         return and_(
             Message.thread_id == Thread.id,
             Message.sequence > self.read_sequence,
-            Message.sender_role != self.role,
-            Message.sender_id.is_not(None),
+            self.is_received_message,
         )
 
 
@@ -62,13 +66,12 @@ class Participant:
     user_id: UUID
     party_id: UUID
     side: ThreadSide
-    other_side: ThreadSide
 
     @classmethod
     def from_user(cls, user: User) -> Self:
         if user.business_id is None:
-            return cls(user.id, user.id, OWNER_SIDE, BUSINESS_SIDE)
-        return cls(user.id, user.business_id, BUSINESS_SIDE, OWNER_SIDE)
+            return cls(user.id, user.id, OWNER_SIDE)
+        return cls(user.id, user.business_id, BUSINESS_SIDE)
 
     @property
     def can_see_thread(self) -> ColumnElement[bool]:

@@ -1,6 +1,7 @@
 """Reads of threads, messages and photos, each restricted to what the participant may see."""
 
 from datetime import UTC, datetime
+from typing import TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel, Field
@@ -17,6 +18,8 @@ from fixfolio.messaging.models import Message, MessagePhoto, Thread
 from fixfolio.messaging.participants import Participant
 from fixfolio.photos.errors import PhotoNotFoundError
 from fixfolio.photos.models import PhotoFile
+
+ThreadT = TypeVar("ThreadT", Thread, schemas.Thread)
 
 THREAD_PAGE_SIZE = 30
 MESSAGE_PAGE_SIZE = 50
@@ -47,23 +50,21 @@ class ThreadPosition(BaseModel):
     id: UUID
 
 
-async def load_thread(
-    db: AsyncSession, participant: Participant, thread_id: UUID, *, for_update: bool = False
-) -> Thread:
+async def get_thread(db: AsyncSession, participant: Participant, thread_id: UUID) -> Thread:
     statement = select(Thread).where(participant.can_see_thread, Thread.id == thread_id)
-    thread = await db.scalar(statement.with_for_update() if for_update else statement)
-    if thread is None:
-        raise ThreadNotFoundError(thread_id)
-    return thread
+    return _require_thread(await db.scalar(statement), thread_id)
+
+
+async def lock_thread(db: AsyncSession, participant: Participant, thread_id: UUID) -> Thread:
+    statement = select(Thread).where(participant.can_see_thread, Thread.id == thread_id)
+    return _require_thread(await db.scalar(statement.with_for_update()), thread_id)
 
 
 async def get_thread_details(
     db: AsyncSession, participant: Participant, thread_id: UUID
 ) -> schemas.Thread:
     thread = await find_thread_details(db, thread_id, participant.can_see_thread)
-    if thread is None:
-        raise ThreadNotFoundError(thread_id)
-    return thread
+    return _require_thread(thread, thread_id)
 
 
 async def find_thread_details(
@@ -87,11 +88,8 @@ async def list_threads(
         statement = statement.where(
             tuple_(Thread.last_message_at, Thread.id) < (position.last_message_at, position.id)
         )
-    rows = await db.execute(
-        statement.order_by(Thread.last_message_at.desc(), Thread.id.desc()).limit(
-            THREAD_PAGE_SIZE + 1
-        )
-    )
+    statement = statement.order_by(Thread.last_message_at.desc(), Thread.id.desc())
+    rows = await db.execute(statement.limit(THREAD_PAGE_SIZE + 1))
     return _build_thread_page([schemas.Thread.model_validate(row._asdict()) for row in rows])
 
 
@@ -106,7 +104,7 @@ async def count_unread_messages(db: AsyncSession, participant: Participant) -> i
 async def list_messages(
     db: AsyncSession, participant: Participant, thread_id: UUID, query: schemas.MessageQuery
 ) -> schemas.MessagePage:
-    thread = await load_thread(db, participant, thread_id)
+    thread = await get_thread(db, participant, thread_id)
     statement = select(Message).where(Message.thread_id == thread.id).limit(MESSAGE_PAGE_SIZE + 1)
     if query.before is not None:
         statement = statement.where(Message.sequence < query.before)
@@ -136,6 +134,12 @@ async def get_photo_file(db: AsyncSession, participant: Participant, photo_id: U
     if photo_file is None:
         raise PhotoNotFoundError(f"photo {photo_id} not found")
     return photo_file
+
+
+def _require_thread(thread: ThreadT | None, thread_id: UUID) -> ThreadT:
+    if thread is None:
+        raise ThreadNotFoundError(thread_id)
+    return thread
 
 
 def _build_thread_page(threads: list[schemas.Thread]) -> schemas.ThreadPage:

@@ -8,7 +8,7 @@ from fixfolio.accounts.models import Role
 from fixfolio.core.rate_limits import RateLimit, consume_rate_limit
 from fixfolio.messaging.models import Message, Report, Thread
 from fixfolio.messaging.participants import BUSINESS_SIDE, Participant
-from fixfolio.messaging.queries import load_thread
+from fixfolio.messaging.queries import lock_thread
 from fixfolio.messaging.schemas import ReportCreate
 
 REPORT_LIMIT = RateLimit("reports", 30, timedelta(days=1))
@@ -18,7 +18,7 @@ async def create_report(
     db: AsyncSession, reporter: Participant, thread_id: UUID, request: ReportCreate
 ) -> None:
     """Store a report. A job mails it, so that an SMTP outage loses none."""
-    thread = await load_thread(db, reporter, thread_id)
+    thread = await lock_thread(db, reporter, thread_id)
     await consume_rate_limit(db, REPORT_LIMIT, reporter.user_id)
     db.add(
         Report(

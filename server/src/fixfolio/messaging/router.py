@@ -55,18 +55,18 @@ async def get_thread(thread_id: PathId, participant: CurrentParticipant, db: DbS
 
 @router.put("/threads/{id}")
 async def create_thread(
-    thread_id: PathId, request: ThreadCreate, owner: CurrentOwner, db: DbSession
+    thread_id: PathId, body: ThreadCreate, owner: CurrentOwner, db: DbSession
 ) -> Thread:
     """Create a thread. Repeating the request returns the stored thread unchanged."""
-    await threads.create_thread(db, owner, thread_id, request)
+    await threads.create_thread(db, owner, thread_id, body)
     return await queries.get_thread_details(db, Participant.from_user(owner), thread_id)
 
 
 @router.patch("/threads/{id}")
 async def update_thread(
-    thread_id: PathId, request: ThreadUpdate, owner: CurrentOwner, db: DbSession
+    thread_id: PathId, body: ThreadUpdate, owner: CurrentOwner, db: DbSession
 ) -> Thread:
-    await threads.update_shared_contacts(db, owner, thread_id, request)
+    await threads.update_shared_contacts(db, owner, thread_id, body)
     return await queries.get_thread_details(db, Participant.from_user(owner), thread_id)
 
 
@@ -98,9 +98,9 @@ async def unblock_thread(
 
 @router.post("/threads/{id}/reports", status_code=204)
 async def report_thread(
-    thread_id: PathId, request: ReportCreate, participant: CurrentParticipant, db: DbSession
+    thread_id: PathId, body: ReportCreate, participant: CurrentParticipant, db: DbSession
 ) -> None:
-    await reports.create_report(db, participant, thread_id, request)
+    await reports.create_report(db, participant, thread_id, body)
 
 
 @router.get(

@@ -1,3 +1,5 @@
+"""Writes to threads. To prevent deadlocks, rows are locked in the order user, business, thread."""
+
 from collections.abc import Mapping
 from datetime import timedelta
 from uuid import UUID
@@ -7,6 +9,8 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.accounts.models import User
+from fixfolio.accounts.service import lock_active_user, lock_user
+from fixfolio.businesses.models import Business
 from fixfolio.businesses.service import get_business
 from fixfolio.core.rate_limits import RateLimit, consume_rate_limit
 from fixfolio.messaging.errors import (
@@ -18,7 +22,7 @@ from fixfolio.messaging.events import ThreadUpdatedEvent
 from fixfolio.messaging.models import Thread
 from fixfolio.messaging.notifications import build_notification, send_notifications
 from fixfolio.messaging.participants import Participant
-from fixfolio.messaging.queries import load_thread
+from fixfolio.messaging.queries import get_thread
 from fixfolio.messaging.schemas import ThreadCreate, ThreadUpdate
 
 NEW_THREAD_LIMIT = RateLimit("new threads", 30, timedelta(days=1))
@@ -28,14 +32,16 @@ async def create_thread(
     db: AsyncSession, owner: User, thread_id: UUID, request: ThreadCreate
 ) -> None:
     """Store a thread, unless `thread_id` already exists."""
+    await lock_active_user(db, owner.id)
     if await db.scalar(select(exists().where(Thread.id == thread_id))):
         return
     await _require_reachable_business(db, owner, request.business_id)
+    await consume_rate_limit(db, NEW_THREAD_LIMIT, owner.id)
 
-    snapshot = request.item_snapshot.model_dump(
-        mode="json", exclude=None if request.include_serial else {"serial_number"}
-    )
-    inserted_id = await db.scalar(
+    snapshot = request.item_snapshot.model_dump(mode="json")
+    if not request.include_serial:
+        del snapshot["serialNumber"]
+    await db.execute(
         insert(Thread)
         .values(
             id=thread_id,
@@ -43,19 +49,17 @@ async def create_thread(
             business_id=request.business_id,
             item_id=request.item_id,
             item_snapshot=snapshot,
-            **_get_shared_contacts(owner, request),
+            **_build_shared_contacts(owner, request),
         )
         .on_conflict_do_nothing()
-        .returning(Thread.id)
     )
-    if inserted_id is not None:
-        await consume_rate_limit(db, NEW_THREAD_LIMIT, owner.id)
 
 
 async def update_shared_contacts(
     db: AsyncSession, owner: User, thread_id: UUID, request: ThreadUpdate
 ) -> None:
-    if contacts := _get_shared_contacts(owner, request):
+    await lock_active_user(db, owner.id)
+    if contacts := _build_shared_contacts(owner, request):
         is_own_thread = and_(Thread.id == thread_id, Thread.owner_id == owner.id)
         await update_threads(db, is_own_thread, contacts)
 
@@ -63,8 +67,10 @@ async def update_shared_contacts(
 async def set_blocked(
     db: AsyncSession, participant: Participant, thread_id: UUID, *, is_blocked: bool
 ) -> None:
-    """Block or unblock the other party in every thread of the pair, so that none evades it."""
-    thread = await load_thread(db, participant, thread_id)
+    """Block or unblock the other party in every thread between the owner and the business."""
+    thread = await get_thread(db, participant, thread_id)
+    # create_thread holds the same lock, so a concurrent new thread is either blocked or refused.
+    await lock_user(db, thread.owner_id)
     await update_threads(
         db,
         _is_between(thread.owner_id, thread.business_id),
@@ -88,6 +94,12 @@ async def update_threads(
 
 
 async def _require_reachable_business(db: AsyncSession, owner: User, business_id: UUID) -> None:
+    # Waits for a deletion of the last staff account, which closes only the existing threads.
+    await db.execute(
+        select(Business.id)
+        .where(Business.id == business_id)
+        .with_for_update(read=True, key_share=True)
+    )
     business = await get_business(db, business_id)
     if not business.accepts_messages:
         raise BusinessNotAcceptingMessagesError(f"business {business_id} accepts no new threads")
@@ -103,7 +115,7 @@ def _is_between(owner_id: UUID, business_id: UUID) -> ColumnElement[bool]:
     return and_(Thread.owner_id == owner_id, Thread.business_id == business_id)
 
 
-def _get_shared_contacts(
+def _build_shared_contacts(
     owner: User, request: ThreadCreate | ThreadUpdate
 ) -> dict[str, str | None]:
     """Copy from the profile, so that a later change to it is not shared without consent."""

@@ -2,8 +2,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.accounts.codes import WRONG_CODE_LIMIT
 from fixfolio.accounts.models import Role, User
-from fixfolio.accounts.service import lock_user
-from fixfolio.accounts.sessions import close_user_sockets, require_active_account
+from fixfolio.accounts.service import lock_active_user
+from fixfolio.accounts.sessions import close_user_sockets
 from fixfolio.businesses.invites import redeem_invite
 from fixfolio.core.errors import ApiError
 from fixfolio.core.rate_limits import limit_failed_attempts
@@ -26,18 +26,12 @@ class AccountNotEmptyError(ApiError):
 
 
 async def set_role(db: AsyncSession, user: User, choice: RoleChoice) -> None:
-    await lock_user(db, user)
-    require_active_account(user)
-    previous_role = user.role
-
+    await lock_active_user(db, user.id)
     if choice.role == Role.BUSINESS:
         await _join_business(db, user, choice.invite_code or "")
-    elif previous_role == Role.BUSINESS:
+    elif user.role == Role.BUSINESS:
         raise AlreadyStaffError(user)
-
     user.role = choice.role
-    if user.role != previous_role:
-        await close_user_sockets(db, user.id)
 
 
 async def _join_business(db: AsyncSession, user: User, invite_code: str) -> None:
@@ -46,6 +40,9 @@ async def _join_business(db: AsyncSession, user: User, invite_code: str) -> None
 
     async with limit_failed_attempts(db, WRONG_CODE_LIMIT, user.id):
         business_id = await redeem_invite(db, user, invite_code)
-    if user.business_id not in (None, business_id):
+    if user.business_id is None:
+        user.business_id = business_id
+        # A socket acts for the party that it had when it connected.
+        await close_user_sockets(db, user.id)
+    elif user.business_id != business_id:
         raise AlreadyStaffError(user)
-    user.business_id = business_id

@@ -9,6 +9,8 @@ from fixfolio.messaging.events import AnyServerEvent
 
 MAX_QUEUED_EVENTS = 1000
 
+CloseCode = int
+
 
 class SocketConnection:
     """A WebSocket with its own outgoing queue, so that a slow client delays no other."""
@@ -17,8 +19,7 @@ class SocketConnection:
         self.id = uuid4()
         self._websocket = websocket
         self._is_closing = False
-        # Holds the events to send, followed by the close code.
-        self._queue: asyncio.Queue[AnyServerEvent | int] = asyncio.Queue()
+        self._queue: asyncio.Queue[AnyServerEvent | CloseCode] = asyncio.Queue()
 
     def send_event(self, event: AnyServerEvent) -> None:
         if self._queue.qsize() >= MAX_QUEUED_EVENTS:
@@ -26,7 +27,7 @@ class SocketConnection:
         elif not self._is_closing:
             self._queue.put_nowait(event)
 
-    def close(self, code: int) -> None:
+    def close(self, code: CloseCode) -> None:
         if not self._is_closing:
             self._is_closing = True
             self._queue.put_nowait(code)
@@ -36,15 +37,24 @@ class SocketConnection:
         await self._websocket.accept()
         writer = asyncio.create_task(self._write_queue())
         try:
-            while (message := await self._websocket.receive())["type"] == "websocket.receive":
-                frame = message.get("bytes") or (message.get("text") or "").encode()
+            while (frame := await self._receive_frame()) is not None:
                 if not self._is_closing:
                     await handle_frame(frame)
         finally:
             writer.cancel()
 
+    async def _receive_frame(self) -> bytes | None:
+        """Return the next text or binary frame, or None after a disconnect."""
+        message = await self._websocket.receive()
+        if message["type"] == "websocket.disconnect":
+            return None
+        text: str | None = message.get("text")
+        return message["bytes"] if text is None else text.encode()
+
     async def _write_queue(self) -> None:
         with suppress(WebSocketDisconnect):
-            while not isinstance(entry := await self._queue.get(), int):
+            while True:
+                entry = await self._queue.get()
+                if isinstance(entry, CloseCode):
+                    return await self._websocket.close(entry)
                 await self._websocket.send_text(entry.model_dump_json())
-            await self._websocket.close(entry)

@@ -17,7 +17,7 @@ class SocketHub:
 
     @contextmanager
     def register_listener(self) -> Iterator[None]:
-        """Allow sockets while the block runs, then close them so that clients catch up."""
+        """Accept sockets while the block runs, then close them, as they would miss events."""
         self._is_listening.set()
         try:
             yield

@@ -7,7 +7,7 @@ from uuid import UUID
 import asyncpg
 from fastapi import status
 
-from fixfolio.accounts.sessions import SESSION_REVOKED_CHANNEL
+from fixfolio.accounts.sessions import CLOSE_SOCKETS_CHANNEL
 from fixfolio.messaging.events import MessageNewEvent
 from fixfolio.messaging.notifications import (
     THREAD_EVENT_CHANNEL,
@@ -50,6 +50,7 @@ async def listen_for_notifications(database_url: str, hub: SocketHub) -> None:
 
 
 async def _forward_notifications(database: asyncpg.Connection, hub: SocketHub) -> None:
+    # None marks the loss of the connection.
     payloads: asyncio.Queue[str | None] = asyncio.Queue()
     database.add_termination_listener(lambda _database: payloads.put_nowait(None))
     await database.add_listener(
@@ -57,8 +58,8 @@ async def _forward_notifications(database: asyncpg.Connection, hub: SocketHub) -
         lambda _database, _pid, _channel, payload: payloads.put_nowait(str(payload)),
     )
     await database.add_listener(
-        SESSION_REVOKED_CHANNEL,
-        lambda _database, _pid, _channel, payload: _close_session(hub, UUID(str(payload))),
+        CLOSE_SOCKETS_CHANNEL,
+        lambda _database, _pid, _channel, payload: _close_sockets(hub, UUID(str(payload))),
     )
     with hub.register_listener():
         # One at a time, so that sockets receive events in commit order.
@@ -80,7 +81,7 @@ async def _receive_payload(
             await database.execute("SELECT 1")
 
 
-def _close_session(hub: SocketHub, session_id: UUID) -> None:
+def _close_sockets(hub: SocketHub, session_id: UUID) -> None:
     for connection in hub.get_connections([session_id]):
         connection.close(status.WS_1008_POLICY_VIOLATION)
 

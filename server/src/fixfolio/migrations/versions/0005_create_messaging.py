@@ -69,7 +69,7 @@ def upgrade() -> None:
         sa.Column("thread_id", sa.Uuid, sa.ForeignKey("threads.id"), nullable=False),
         sa.Column("last_sequence", sa.Integer, nullable=False),
         sa.Column("reporter_id", sa.Uuid, sa.ForeignKey("users.id"), nullable=False, index=True),
-        sa.Column("reported_user_id", sa.Uuid, sa.ForeignKey("users.id")),
+        sa.Column("reported_user_id", sa.Uuid, sa.ForeignKey("users.id"), index=True),
         sa.Column("reason", sa.String(32), nullable=False),
         sa.Column("details", sa.Text, nullable=False),
         sa.Column("created_at", TIMESTAMP, nullable=False, server_default=sa.func.now()),

@@ -18,7 +18,7 @@ test('without location permission, a typed postcode lists businesses', async ({
   const owner = await createOwner();
   const page = await openDevice({ login: owner.email, deny: ['location'] });
   await openTab(page, 'Find repair');
-  await page.getByText('Enter a postcode to see the repairers').waitFor();
+  await page.getByText('Enter a postcode to see the shops').waitFor();
 
   await fillField(page, 'Postcode', 'ec1a 1bb');
   await pressButton(page, 'Search');
@@ -62,7 +62,7 @@ test('an imported listing is claimed, edited by its staff and messaged', async (
   const staffPage = await openDevice({ login: staffEmail });
   await openTab(staffPage, 'Listing');
   await pressButton(staffPage, 'Edit');
-  await fillField(staffPage, 'Business name', 'Cherwell Laptop Works');
+  await fillField(staffPage, 'Shop name', 'Cherwell Laptop Works');
   await pressButton(staffPage, 'Save');
   await openTab(staffPage, 'Inbox');
 

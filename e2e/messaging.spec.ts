@@ -103,7 +103,7 @@ test('a request with photos sent offline arrives after reconnecting', async ({
   ).toHaveCount(2);
 });
 
-test('asking another shop sends the same text and photo', async ({
+test('asking another business sends the same text and photo', async ({
   openDevice,
 }) => {
   const owner = await createLaptopOwner();

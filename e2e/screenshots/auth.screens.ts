@@ -12,6 +12,11 @@ test('sign-in', async ({ openDevice }) => {
   await pressButton(page, 'E-mail me a code');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'auth/sign-in-unreachable');
+
+  await page.context().setOffline(false);
+  await page.route('**/auth/request', () => {});
+  await pressButton(page, 'E-mail me a code');
+  await captureScreen(page, 'auth/sign-in-submitting');
 });
 
 test('code', async ({ openDevice }) => {

@@ -8,6 +8,7 @@ import { captureScreen } from './captureScreen';
 
 const SEARCH_URL = /\/businesses\?/;
 const DETAIL_URL = /\/businesses\/[0-9a-f-]{36}$/;
+const STALE_AGE_MS = 10 * 60_000;
 const LONG_NAME =
   'The Old Town Bicycle, Tricycle and Cargo Trailer Repair Co-operative (Reading)';
 
@@ -18,7 +19,7 @@ async function chooseCategory(page: Page, name: string): Promise<void> {
 test('origin prompt', async ({ openDevice }) => {
   const page = await openDevice({ login: 'owner' });
   await openTab(page, 'Find repair');
-  await page.getByText('Find repairers near you').waitFor();
+  await page.getByText('Find repair shops near you').waitFor();
   await captureScreen(page, 'businesses/origin');
 });
 
@@ -38,7 +39,7 @@ test('results', async ({ openDevice }) => {
   await captureScreen(page, 'businesses/results');
 
   await page.context().setOffline(true);
-  await page.getByText('This list is from').waitFor();
+  await page.getByText('You’re offline').waitFor();
   await captureScreen(page, 'businesses/results-offline');
 
   await chooseCategory(page, 'Computers');
@@ -46,6 +47,46 @@ test('results', async ({ openDevice }) => {
 
   await pressButton(page, /Change search/);
   await captureScreen(page, 'businesses/search-options');
+});
+
+test('failed refetch', async ({ openDevice }) => {
+  const page = await openDevice({ login: 'owner' });
+  await searchByPostcode(page, 'WC2A 3BP', 'Bikes');
+  await page.getByRole('button', { name: /^Saffron Hill/ }).waitFor();
+  await page.route(SEARCH_URL, route => route.abort());
+  await page.clock.setSystemTime(Date.now() + STALE_AGE_MS);
+  await chooseCategory(page, 'Phones');
+  await page.getByText('Couldn’t update').waitFor();
+  await captureScreen(page, 'businesses/results-refetch-failed');
+});
+
+test('failed next page', async ({ openDevice }) => {
+  const page = await openDevice({ login: 'owner' });
+  await page.route(SEARCH_URL, async route => {
+    const body = await (await route.fetch()).json();
+    const businesses = body.businesses.slice(0, 1);
+    await route.fulfill({ json: { ...body, businesses, nextCursor: 'next' } });
+  });
+  await page.route(/cursor=next/, route => route.abort());
+  await searchByPostcode(page, 'WC2A 3BP', 'Bikes');
+  await page.getByText('Couldn’t load more').waitFor();
+  await captureScreen(page, 'businesses/results-next-page-failed');
+});
+
+test('revoked location permission', async ({ openDevice }) => {
+  const page = await openDevice({
+    login: 'owner',
+    permissions: ['geolocation'],
+    geolocation: { latitude: 51.515, longitude: -0.117 },
+  });
+  await openTab(page, 'Find repair');
+  await pressButton(page, 'Use my location');
+  await page.getByRole('heading', { name: 'Nearby' }).waitFor();
+  await page.context().clearPermissions();
+  await page.reload();
+  await openTab(page, 'Find repair');
+  await page.getByText('where you last searched').waitFor();
+  await captureScreen(page, 'businesses/results-location-unavailable');
 });
 
 test('no results', async ({ openDevice }) => {
@@ -122,7 +163,7 @@ test('listing', async ({ openDevice }) => {
   await captureScreen(page, 'businesses/listing-paused');
 
   await pressButton(page, 'Edit');
-  await page.getByLabel('Business name').waitFor();
+  await page.getByLabel('Shop name').waitFor();
   await captureScreen(page, 'businesses/listing-form');
 
   await fillField(page, 'Phone', '12345');
@@ -130,6 +171,19 @@ test('listing', async ({ openDevice }) => {
   await pressButton(page, 'Save');
   await page.getByText('Enter a web address').waitFor();
   await captureScreen(page, 'businesses/listing-form-errors');
+});
+
+test('listing that has never loaded', async ({ openDevice }) => {
+  const page = await openDevice({ login: 'business' });
+  await page.route(DETAIL_URL, () => {});
+  await openTab(page, 'Listing');
+  await captureScreen(page, 'businesses/listing-loading');
+
+  await page.route(DETAIL_URL, route => route.abort());
+  await page.reload();
+  await openTab(page, 'Listing');
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+  await captureScreen(page, 'businesses/listing-error');
 });
 
 test('hidden listing', async ({ openDevice }) => {

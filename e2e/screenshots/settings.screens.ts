@@ -56,6 +56,11 @@ test('e-mail change', async ({ openDevice }) => {
   await pressButton(page, 'Next');
   await page.getByText(/6-digit code/).waitFor();
   await captureScreen(page, 'settings/email-code');
+
+  await fillField(page, 'Code', '000000');
+  await pressButton(page, 'Save');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'settings/email-code-wrong');
 });
 
 test('import', async ({ openDevice }) => {

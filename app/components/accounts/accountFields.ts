@@ -9,10 +9,12 @@ const CODE_LENGTH = 6;
 const t = i18n.getFixedT(null, 'auth', 'fields');
 
 // The server decides which addresses are valid; this only catches typing mistakes.
-export const emailSchema = z
-  .string()
-  .trim()
-  .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, t('invalidEmail'));
+export const emailFormSchema = z.object({
+  email: z
+    .string()
+    .trim()
+    .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, t('invalidEmail')),
+});
 
 export const emailInputProps = {
   placeholder: t('emailPlaceholder'),
@@ -23,10 +25,12 @@ export const emailInputProps = {
 } as const;
 
 /** Accepts a code that was pasted with spaces or punctuation. */
-export const codeSchema = z
-  .string()
-  .overwrite(text => text.replace(/\D/g, ''))
-  .length(CODE_LENGTH, t('incompleteCode'));
+export const codeFormSchema = z.object({
+  code: z
+    .string()
+    .overwrite(text => text.replace(/\D/g, ''))
+    .length(CODE_LENGTH, t('incompleteCode')),
+});
 
 export const codeInputProps = {
   label: t('code'),
@@ -36,7 +40,9 @@ export const codeInputProps = {
   autoFocus: true,
 } as const;
 
-export const displayNameSchema = createTextSchema(t('name'), MAX_LINE_LENGTH);
+export const displayNameFormSchema = z.object({
+  displayName: createTextSchema(t('name'), MAX_LINE_LENGTH),
+});
 
 export const displayNameInputProps = {
   label: t('name'),

@@ -1,8 +1,8 @@
 export {
+  codeFormSchema,
   codeInputProps,
-  codeSchema,
+  displayNameFormSchema,
   displayNameInputProps,
-  displayNameSchema,
+  emailFormSchema,
   emailInputProps,
-  emailSchema,
 } from './accountFields';

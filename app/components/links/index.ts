@@ -1,1 +1,2 @@
+export { buildMailUrl } from './buildMailUrl';
 export { useOpenLink } from './useOpenLink';

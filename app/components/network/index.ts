@@ -1,3 +1,5 @@
-export { formatAge } from './formatAge';
+export { NextPageStatus } from './NextPageStatus';
 export { OfflineBanner } from './OfflineBanner';
-export { OfflineState } from './OfflineState';
+export { loadNextPage, refetchIfOnline } from './queryActions';
+export { QueryPlaceholder } from './QueryPlaceholder';
+export { StaleDataBanner } from './StaleDataBanner';

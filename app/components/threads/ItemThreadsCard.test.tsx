@@ -24,5 +24,5 @@ it('lists only the threads about its item', async () => {
   });
 
   expect(await screen.findByText(/^Saffron Hill Cycles/)).toBeVisible();
-  expect(screen.queryByText(/^Awl & Last/)).toBeNull();
+  expect(screen.queryByText(/^Awl & Last/)).not.toBeOnTheScreen();
 });

@@ -7,32 +7,43 @@ function buildEntries(messages: Partial<Message>[]) {
   return buildTimeline(buildThread(), 'owner', messages.map(buildMessage), []);
 }
 
-it('starts a day at the first message of each local date', () => {
+it('marks the first message of each local date', () => {
   const entries = buildEntries([
     { sentAt: '2024-03-01T09:00:00' },
     { sentAt: '2024-03-01T23:30:00' },
     { sentAt: '2024-03-02T00:30:00' },
   ]);
 
-  expect(entries.map(({ startsDay }) => startsDay)).toEqual([
+  expect(entries.map(({ isFirstOfDay }) => isFirstOfDay)).toEqual([
     true,
     false,
     true,
   ]);
 });
 
+it('omits the status of a message that its sender continues within 5 minutes', () => {
+  const [entry] = buildEntries([
+    { sentAt: '2024-03-01T09:00:00' },
+    { sentAt: '2024-03-01T09:04:00' },
+  ]);
+
+  expect(entry.status).toBeNull();
+});
+
 it.each([
-  ['business', '09:04', false],
-  ['business', '09:05', true],
-  ['owner', '09:01', true],
+  ['5 minutes later', { sentAt: '2024-03-01T09:05:00' }],
+  [
+    'from the other role',
+    { sentAt: '2024-03-01T09:01:00', senderRole: 'owner' },
+  ],
 ])(
-  'for a business message at 09:00 followed by the %s at %s, showing its time is %s',
-  (senderRole, time, expected) => {
+  'keeps the status of a message when the next is %s',
+  (_case, nextMessage) => {
     const [entry] = buildEntries([
       { sentAt: '2024-03-01T09:00:00' },
-      { sentAt: `2024-03-01T${time}:00`, senderRole },
+      nextMessage,
     ]);
 
-    expect(entry.status !== null).toBe(expected);
+    expect(entry.status).toMatchObject({ sentAt: '2024-03-01T09:00:00' });
   },
 );

@@ -18,12 +18,12 @@ export interface TimelineEntry extends Pick<
 > {
   isOwn: boolean;
   date: CalendarDate;
-  startsDay: boolean;
+  isFirstOfDay: boolean;
   /** Null when the next entry continues this one and shows the status of both. */
   status: DeliveryStatus | null;
 }
 
-type UndatedEntry = Omit<TimelineEntry, 'startsDay'>;
+type UngroupedEntry = Omit<TimelineEntry, 'isFirstOfDay'>;
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
@@ -42,7 +42,7 @@ function buildSentEntries(
   thread: Thread,
   role: Role,
   messages: Message[],
-): UndatedEntry[] {
+): UngroupedEntry[] {
   const readSequence = getReadSequence(thread, getOtherRole(role));
   const lastOwnMessage = messages
     .filter(({ senderRole }) => senderRole === role)
@@ -65,7 +65,7 @@ function buildSentEntries(
   });
 }
 
-function buildUnsentEntries(queue: QueuedMessage[]): UndatedEntry[] {
+function buildUnsentEntries(queue: QueuedMessage[]): UngroupedEntry[] {
   return queue.map((message, index) => ({
     ...message,
     isErased: false,
@@ -79,7 +79,7 @@ function buildUnsentEntries(queue: QueuedMessage[]): UndatedEntry[] {
   }));
 }
 
-/** Sent messages in the server's sequence, then unsent ones. No clock decides the order. */
+/** Sent messages in the server's sequence, then unsent ones. Timestamps do not affect the order. */
 export function buildTimeline(
   thread: Thread,
   role: Role,
@@ -94,6 +94,6 @@ export function buildTimeline(
   ];
   return entries.map((entry, index) => ({
     ...entry,
-    startsDay: entry.date > (entries[index - 1]?.date ?? ''),
+    isFirstOfDay: entry.date > (entries[index - 1]?.date ?? ''),
   }));
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '@test/factories/records';
 import { respondWithError } from '@test/fakeApi';
@@ -28,6 +28,20 @@ it.each([
     );
   },
 );
+
+it('submits the code on the return key', async () => {
+  const { api } = await renderScreen(InviteCodeScreen, { user });
+  api.on('put', '/account/role', () => buildUser({ role: 'business' }));
+  await fillField('Invite code', 'ABCD-EFGH');
+
+  fireEvent(screen.getByLabelText('Invite code'), 'submitEditing');
+
+  await waitFor(() =>
+    expect(api.getRequests('put', '/account/role')).toMatchObject([
+      { body: { inviteCode: 'ABCD-EFGH' } },
+    ]),
+  );
+});
 
 it('opens an e-mail to support from "No code?"', async () => {
   const { services } = await renderScreen(InviteCodeScreen, { user });

@@ -1,13 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { getErrorMessage } from '@app/api/errors';
-import { useOpenLink } from '@app/components/links';
+import { buildMailUrl, useOpenLink } from '@app/components/links';
 import { useAppDispatch } from '@app/data/hooks';
 import { chooseRole, useUser } from '@app/data/session';
-import { i18n } from '@app/i18n';
 import type { ScreenProps } from '@app/routes';
 import {
   Card,
@@ -18,15 +16,16 @@ import {
   TextField,
 } from '@app/ui';
 
+import {
+  inviteCodeFormSchema,
+  type InviteCodeFormValues,
+} from '../forms/inviteCodeForm';
+
 const ILLUSTRATION_ICONS = [
   { icon: 'storefront-outline', color: 'green' },
   { icon: 'wrench-outline', color: 'orange' },
   { icon: 'chat-outline', color: 'blue' },
 ] as const;
-
-const formSchema = z.object({
-  inviteCode: z.string().trim().min(1, i18n.t('auth:inviteCode.missingCode')),
-});
 
 export function InviteCodeScreen({ route }: ScreenProps<'InviteCode'>) {
   const { t } = useTranslation('auth', { keyPrefix: 'inviteCode' });
@@ -34,19 +33,19 @@ export function InviteCodeScreen({ route }: ScreenProps<'InviteCode'>) {
   const openLink = useOpenLink();
   const { supportEmail } = useUser();
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(inviteCodeFormSchema),
     defaultValues: { inviteCode: '' },
   });
 
-  function handleSubmit({ inviteCode }: z.output<typeof formSchema>) {
+  const handleSubmit = ({ inviteCode }: InviteCodeFormValues) => {
     const displayName = route.params?.displayName;
     return dispatch(chooseRole({ role: 'business', inviteCode, displayName }));
-  }
+  };
 
-  function handleNoCodePress() {
-    const subject = encodeURIComponent(t('mailSubject'));
-    openLink(`mailto:${supportEmail}?subject=${subject}`, supportEmail);
-  }
+  const handleNoCodePress = () => {
+    const url = buildMailUrl(supportEmail, { subject: t('mailSubject') });
+    openLink(url, supportEmail);
+  };
 
   return (
     <FormScreen
@@ -55,6 +54,7 @@ export function InviteCodeScreen({ route }: ScreenProps<'InviteCode'>) {
       submitLabel={t('submit')}
       onSubmit={handleSubmit}
       getErrorMessage={getErrorMessage}
+      errorFieldName="inviteCode"
     >
       <Introduction icons={ILLUSTRATION_ICONS} message={t('message')} />
       <FormCard
@@ -69,7 +69,7 @@ export function InviteCodeScreen({ route }: ScreenProps<'InviteCode'>) {
           autoCapitalize="characters"
           autoCorrect={false}
           autoFocus
-          enterKeyHint="done"
+          enterKeyHint="go"
         />
       </FormCard>
       <Card>

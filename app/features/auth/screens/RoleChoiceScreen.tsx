@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { getErrorMessage } from '@app/api/errors';
 import {
+  displayNameFormSchema,
   displayNameInputProps,
-  displayNameSchema,
 } from '@app/components/accounts';
 import { useAppDispatch } from '@app/data/hooks';
 import { chooseRole, signOut } from '@app/data/session';
@@ -25,13 +24,11 @@ import {
 
 import { AuthLayout } from '../components/AuthLayout';
 
-const formSchema = z.object({ displayName: displayNameSchema });
-
 export function RoleChoiceScreen({ navigation }: ScreenProps<'RoleChoice'>) {
   const { t } = useTranslation('auth', { keyPrefix: 'roleChoice' });
   const dispatch = useAppDispatch();
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(displayNameFormSchema),
     defaultValues: { displayName: '' },
   });
   const {

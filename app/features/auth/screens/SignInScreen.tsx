@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { getErrorMessage } from '@app/api/errors';
-import { emailInputProps, emailSchema } from '@app/components/accounts';
+import { emailFormSchema, emailInputProps } from '@app/components/accounts';
 import { useAppDispatch } from '@app/data/hooks';
 import { requestSignInCode, useSession } from '@app/data/session';
 import type { ScreenProps } from '@app/routes';
@@ -21,15 +20,13 @@ import {
 import { AuthLayout } from '../components/AuthLayout';
 import { BenefitList } from '../components/BenefitList';
 
-const formSchema = z.object({ email: emailSchema });
-
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth', { keyPrefix: 'signIn' });
   const dispatch = useAppDispatch();
   const session = useSession();
   const signOutReason = session.status === 'signedOut' && session.reason;
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
   });
 

@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { getErrorMessage } from '@app/api/errors';
-import { codeInputProps, codeSchema } from '@app/components/accounts';
+import { codeFormSchema, codeInputProps } from '@app/components/accounts';
 import { useAppDispatch } from '@app/data/hooks';
 import { requestSignInCode, verifySignInCode } from '@app/data/session';
 import type { ScreenProps } from '@app/routes';
@@ -20,8 +19,6 @@ import {
 
 import { AuthLayout } from '../components/AuthLayout';
 
-const formSchema = z.object({ code: codeSchema });
-
 export function VerifyCodeScreen({
   navigation,
   route,
@@ -31,7 +28,7 @@ export function VerifyCodeScreen({
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(codeFormSchema),
     defaultValues: { code: '' },
   });
   const { isSubmitting } = form.formState;
@@ -53,13 +50,13 @@ export function VerifyCodeScreen({
     dispatch(verifySignInCode({ email, code })).catch(showError),
   );
 
-  function handleCodeChange(code: string) {
+  const handleCodeChange = (code: string) => {
     form.setValue('code', code);
     form.clearErrors();
-    if (codeSchema.safeParse(code).success && !isSubmitting) {
+    if (codeFormSchema.safeParse({ code }).success && !isSubmitting) {
       handleSubmit();
     }
-  }
+  };
 
   return (
     <AuthLayout
@@ -67,7 +64,11 @@ export function VerifyCodeScreen({
       title={t('title')}
       message={t('message', { email })}
     >
-      <FormCard control={form.control} fieldNames={['code']}>
+      <FormCard
+        control={form.control}
+        fieldNames={['code']}
+        footer={t('footer')}
+      >
         <TextField
           control={form.control}
           name="code"

@@ -3,14 +3,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCode, getErrorMessage } from '@app/api/errors';
-import {
-  formatAge,
-  OfflineBanner,
-  OfflineState,
-} from '@app/components/network';
+import { getErrorCode } from '@app/api/errors';
+import { QueryPlaceholder, StaleDataBanner } from '@app/components/network';
 import type { Business } from '@app/domain/businesses';
-import { EmptyState, ErrorState, PlaceholderRows } from '@app/ui';
+import { EmptyState } from '@app/ui';
 
 interface BusinessQueryViewProps {
   query: UseQueryResult<Business>;
@@ -33,26 +29,13 @@ export function BusinessQueryView({ query, children }: BusinessQueryViewProps) {
       />
     );
   }
-  if (query.data) {
-    return (
-      <>
-        <OfflineBanner
-          message={t('offline', { age: formatAge(query.dataUpdatedAt) })}
-        />
-        {children(query.data)}
-      </>
-    );
+  if (!query.data) {
+    return <QueryPlaceholder query={query} />;
   }
-  if (query.isPaused) {
-    return <OfflineState message={t('offlineMessage')} />;
-  }
-  if (query.isError) {
-    return (
-      <ErrorState
-        message={getErrorMessage(query.error)}
-        onRetry={query.refetch}
-      />
-    );
-  }
-  return <PlaceholderRows />;
+  return (
+    <>
+      <StaleDataBanner query={query} />
+      {children(query.data)}
+    </>
+  );
 }

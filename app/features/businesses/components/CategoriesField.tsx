@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS, getCategoryLabel } from '@app/components/categories';
 import { REPAIR_CATEGORIES, type RepairCategory } from '@app/domain/categories';
-import { FormCard, Icon, Row } from '@app/ui';
+import { ChoiceRow, FormCard } from '@app/ui';
 
-import type { ListingFormValues } from '../listingForm';
+import type { ListingFormValues } from '../forms/listingForm';
 
-export function CategoriesField({
-  control,
-}: {
+interface CategoriesFieldProps {
   control: Control<ListingFormValues>;
-}) {
+}
+
+export function CategoriesField({ control }: CategoriesFieldProps) {
   const { t } = useTranslation('businesses');
   const { field } = useController({ control, name: 'categories' });
 
@@ -29,28 +29,17 @@ export function CategoriesField({
       fieldNames={['categories']}
       title={t('listingForm.categories')}
     >
-      {REPAIR_CATEGORIES.map(category => {
-        const isChecked = field.value.includes(category);
-        return (
-          <Row
-            key={category}
-            role="checkbox"
-            aria-checked={isChecked}
-            title={getCategoryLabel(category)}
-            icon={CATEGORY_ICONS[category].icon}
-            iconColor={CATEGORY_ICONS[category].color}
-            trailing={
-              <Icon
-                name={isChecked ? 'check-circle' : 'circle-outline'}
-                color={isChecked ? 'accent' : 'gray'}
-                size={24}
-              />
-            }
-            hasChevron={false}
-            onPress={() => toggleCategory(category)}
-          />
-        );
-      })}
+      {REPAIR_CATEGORIES.map(category => (
+        <ChoiceRow
+          key={category}
+          role="checkbox"
+          isChecked={field.value.includes(category)}
+          title={getCategoryLabel(category)}
+          icon={CATEGORY_ICONS[category].icon}
+          iconColor={CATEGORY_ICONS[category].color}
+          onPress={() => toggleCategory(category)}
+        />
+      ))}
     </FormCard>
   );
 }

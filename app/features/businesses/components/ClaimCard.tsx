@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOpenLink } from '@app/components/links';
+import { buildMailUrl, useOpenLink } from '@app/components/links';
 import { useUser } from '@app/data/session';
 import type { Business } from '@app/domain/businesses';
 import { Card, Row } from '@app/ui';
@@ -10,14 +10,13 @@ export function ClaimCard({ business: { id, name } }: { business: Business }) {
   const { supportEmail } = useUser();
   const openLink = useOpenLink();
 
-  function handlePress() {
-    const subject = encodeURIComponent(t('claimSubject', { name }));
-    const body = encodeURIComponent(t('claimBody', { name, id }));
-    openLink(
-      `mailto:${supportEmail}?subject=${subject}&body=${body}`,
-      supportEmail,
-    );
-  }
+  const handlePress = () => {
+    const url = buildMailUrl(supportEmail, {
+      subject: t('claimSubject', { name }),
+      body: t('claimBody', { name, id }),
+    });
+    openLink(url, supportEmail);
+  };
 
   return (
     <Card>

@@ -25,13 +25,22 @@ it('searches around the new position on returning to the foreground', async () =
   );
 });
 
-it('reports a revoked permission without requesting it again', async () => {
+it('reports that the position is no longer available', async () => {
+  const { services } = await renderBackgroundedResults();
+  services.location.setResult({ status: 'disabled' });
+
+  await act(async () => services.appState.setForeground(true));
+
+  expect(await screen.findByText(/where you last searched/)).toBeOnTheScreen();
+});
+
+it('does not request a revoked permission again', async () => {
   const { services } = await renderBackgroundedResults();
   const requestCount = services.permissions.requestedNames.length;
   services.permissions.setStatus('location', 'denied');
 
   await act(async () => services.appState.setForeground(true));
 
-  expect(await screen.findByText(/where you last searched/)).toBeOnTheScreen();
+  await screen.findByText(/where you last searched/);
   expect(services.permissions.requestedNames).toHaveLength(requestCount);
 });

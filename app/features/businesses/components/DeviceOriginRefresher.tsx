@@ -9,7 +9,7 @@ import { Banner } from '@app/ui';
 
 import { useDeviceOrigin } from '../hooks/useDeviceOrigin';
 
-/** Keeps a remembered device origin current, and says so when it cannot. */
+/** Updates the stored device origin on foreground, and shows a banner if that fails. */
 export function DeviceOriginRefresher() {
   const { t } = useTranslation('businesses', { keyPrefix: 'origin' });
   const navigation = useNavigation();
@@ -19,7 +19,7 @@ export function DeviceOriginRefresher() {
     { canRequestPermission: false },
   );
   const isForeground = useAppSelector(selectIsForeground);
-  // Offline, a new origin would replace the cached list with nothing.
+  // Offline, the stored origin is kept, because only its results are cached.
   const shouldRefresh = useIsOnline() && isForeground;
   const refreshOrigin = useEffectEvent(locateDevice);
 

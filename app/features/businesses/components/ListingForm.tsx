@@ -12,8 +12,8 @@ import {
   getListingFormValues,
   listingFormSchema,
   type ListingFormValues,
-} from '../listingForm';
-import { postcodeInputProps } from '../postcodeField';
+} from '../forms/listingForm';
+import { postcodeInputProps } from '../forms/postcodeForm';
 import { CategoriesField } from './CategoriesField';
 
 export function ListingForm({ business }: { business: Business }) {
@@ -21,7 +21,7 @@ export function ListingForm({ business }: { business: Business }) {
   const { mutateAsync: updateBusiness } = useUpdateBusiness(business.id);
   const form = useForm({
     resolver: zodResolver(listingFormSchema),
-    // A refetch updates the untouched fields, so Save does not undo a colleague's edit.
+    // A refetch updates the untouched fields, so Save does not undo an edit by other staff.
     values: getListingFormValues(business),
     resetOptions: {
       keepDirtyValues: true,
@@ -31,7 +31,7 @@ export function ListingForm({ business }: { business: Business }) {
   });
   const { control } = form;
 
-  async function handleSubmit(values: ListingFormValues) {
+  const handleSubmit = async (values: ListingFormValues) => {
     try {
       await updateBusiness(values);
     } catch (error) {
@@ -43,7 +43,7 @@ export function ListingForm({ business }: { business: Business }) {
         form.setError(name, { message }),
       );
     }
-  }
+  };
 
   return (
     <FormScreen

@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { type LocationFailure, usePlatformServices } from '@app/platform';
-import { Banner } from '@app/ui';
+import type { LocationFailure } from '@app/platform';
+import { Banner, useOpenSettingsAction } from '@app/ui';
 
-export function LocationFailureBanner({
-  failure,
-}: {
+interface LocationFailureBannerProps {
   failure: LocationFailure;
-}) {
-  const { t } = useTranslation(['businesses', 'common']);
-  const { permissions } = usePlatformServices();
-  const settingsAction = {
-    label: t('common:openSettings'),
-    onPress: () => permissions.openSettings(),
-  };
+}
+
+export function LocationFailureBanner({ failure }: LocationFailureBannerProps) {
+  const { t } = useTranslation('businesses');
+  const openSettingsAction = useOpenSettingsAction();
   const isPermissionFailure = failure === 'denied' || failure === 'blocked';
 
   return (
@@ -21,7 +17,7 @@ export function LocationFailureBanner({
       icon="crosshairs-off"
       color="warning"
       message={t(`origin.failure.${failure}`)}
-      action={isPermissionFailure ? settingsAction : undefined}
+      action={isPermissionFailure ? openSettingsAction : undefined}
     />
   );
 }

@@ -19,7 +19,7 @@ describe('device location', () => {
   it('gives the reason before requesting the permission', async () => {
     const { services } = await renderFindRepair();
 
-    await screen.findByText(/only used to sort repairers by distance/);
+    await screen.findByText(/only used to sort shops by distance/);
 
     expect(services.permissions.requestedNames).toEqual([]);
   });

@@ -9,7 +9,7 @@ import {
 import { selectIsForeground } from '@app/data/deviceSlice';
 import { useAppSelector } from '@app/data/hooks';
 import { usePlatformServices } from '@app/platform';
-import { Button, Illustration, ScrollScreen, Section, Text } from '@app/ui';
+import { Button, Introduction, ScrollScreen, Section } from '@app/ui';
 
 import { useDeviceOrigin } from '../hooks/useDeviceOrigin';
 import { LocationFailureBanner } from './LocationFailureBanner';
@@ -33,9 +33,10 @@ export function OriginPrompt({ filter, onOriginChange }: OriginPromptProps) {
   const { locateDevice, isLocating, failure } = useDeviceOrigin(onOriginChange);
   const isForeground = useAppSelector(selectIsForeground);
 
-  // Only the `denied` status opens a system dialog, which waits until the user has read the reason.
+  // With the status `denied`, locating opens a system dialog, so it waits for the button.
   const locateWithoutDialog = useEffectEvent(async () => {
-    if (!isLocating && (await permissions.check('location')) !== 'denied') {
+    const status = await permissions.check('location');
+    if (status !== 'denied' && !isLocating) {
       locateDevice();
     }
   });
@@ -46,9 +47,9 @@ export function OriginPrompt({ filter, onOriginChange }: OriginPromptProps) {
     }
   }, [isForeground]);
 
-  async function handlePostcodeSubmit(postcode: string) {
+  const handlePostcodeSubmit = async (postcode: string) => {
     onOriginChange(await lookUpPostcode(postcode, filter));
-  }
+  };
 
   const locationButton = (
     <Section>
@@ -65,15 +66,11 @@ export function OriginPrompt({ filter, onOriginChange }: OriginPromptProps) {
   return (
     <ScrollScreen title={t('findRepair.title')} hasLargeTitle>
       {failure && <LocationFailureBanner failure={failure} />}
-      <Section>
-        <Illustration icons={ILLUSTRATION_ICONS} />
-        <Text role="heading" variant="title" isCentered>
-          {t('origin.title')}
-        </Text>
-        <Text variant="callout" color="secondaryText" isCentered>
-          {t(failure ? 'origin.postcodeMessage' : 'origin.message')}
-        </Text>
-      </Section>
+      <Introduction
+        icons={ILLUSTRATION_ICONS}
+        title={t('origin.title')}
+        message={t(failure ? 'origin.postcodeMessage' : 'origin.message')}
+      />
       {!failure && locationButton}
       <PostcodeForm
         isPrimary={failure !== undefined}

@@ -10,7 +10,8 @@ export function PauseCard({ business }: { business: Business }) {
   const { mutate, variables, isPending, error } = useUpdateBusiness(
     business.id,
   );
-  const { isPaused } = isPending ? { ...business, ...variables } : business;
+  const pendingUpdate = isPending ? variables : undefined;
+  const isPaused = pendingUpdate?.isPaused ?? business.isPaused;
 
   return (
     <Card

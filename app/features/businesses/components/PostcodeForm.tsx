@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { getErrorMessage } from '@app/api/errors';
 import { Button, FormCard, Section, TextField } from '@app/ui';
 
-import { MISSING_POSTCODE_MESSAGE, postcodeInputProps } from '../postcodeField';
+import { postcodeFormSchema, postcodeInputProps } from '../forms/postcodeForm';
 
 interface PostcodeFormProps {
   /** False while the device's location is offered first. */
@@ -15,14 +14,10 @@ interface PostcodeFormProps {
   onSubmit: (postcode: string) => Promise<void>;
 }
 
-const formSchema = z.object({
-  postcode: z.string().trim().min(1, MISSING_POSTCODE_MESSAGE),
-});
-
 export function PostcodeForm({ isPrimary, onSubmit }: PostcodeFormProps) {
   const { t } = useTranslation('businesses', { keyPrefix: 'origin' });
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(postcodeFormSchema),
     defaultValues: { postcode: '' },
   });
 

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@app/api/errors';
 import { CATEGORY_ICONS } from '@app/components/categories';
-import { OfflineState } from '@app/components/network';
+import { QueryPlaceholder } from '@app/components/network';
 import {
   type BusinessSearch,
   type NearbyBusinessesQuery,
   useLastCachedSearch,
 } from '@app/data/businesses';
-import { EmptyState, ErrorState, PlaceholderRows } from '@app/ui';
+import { EmptyState } from '@app/ui';
 
 import { getWideningActions } from '../wideningActions';
 
-export interface ResultsSectionProps {
+interface ResultsPlaceholderProps {
   search: BusinessSearch;
   query: NearbyBusinessesQuery;
   onSearchChange: (changes: Partial<BusinessSearch>) => void;
@@ -23,39 +22,25 @@ export function ResultsPlaceholder({
   search,
   query,
   onSearchChange,
-}: ResultsSectionProps) {
+}: ResultsPlaceholderProps) {
   const { t } = useTranslation('businesses', { keyPrefix: 'results' });
   const lastSearch = useLastCachedSearch();
 
-  if (query.data) {
-    const [action, secondaryAction] = getWideningActions(
-      search,
-      onSearchChange,
-    );
-    return (
-      <EmptyState
-        icons={[CATEGORY_ICONS[search.category]]}
-        title={t('emptyTitle', { radiusKm: search.radiusKm })}
-        message={t('emptyMessage')}
-        action={action}
-        secondaryAction={secondaryAction}
-      />
-    );
-  }
-  if (query.isPaused) {
-    const action = lastSearch && {
+  if (!query.data) {
+    const offlineAction = lastSearch && {
       label: t('showLastSearch'),
       onPress: () => onSearchChange(lastSearch),
     };
-    return <OfflineState message={t('offlineMessage')} action={action} />;
+    return <QueryPlaceholder query={query} offlineAction={offlineAction} />;
   }
-  if (query.isError) {
-    return (
-      <ErrorState
-        message={getErrorMessage(query.error)}
-        onRetry={query.refetch}
-      />
-    );
-  }
-  return <PlaceholderRows />;
+  const [action, secondaryAction] = getWideningActions(search, onSearchChange);
+  return (
+    <EmptyState
+      icons={[CATEGORY_ICONS[search.category]]}
+      title={t('emptyTitle', { radiusKm: search.radiusKm })}
+      message={t('emptyMessage')}
+      action={action}
+      secondaryAction={secondaryAction}
+    />
+  );
 }

@@ -1,14 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { getErrorMessage } from '@app/api/errors';
 import {
   type BusinessSearch,
   RADIUS_OPTIONS_KM,
-  searchFilterSchema,
-  searchOriginSchema,
   type SearchPreferences,
   usePostcodeLookup,
 } from '@app/data/businesses';
@@ -22,35 +19,19 @@ import {
   TextField,
 } from '@app/ui';
 
+import { postcodeInputProps } from '../forms/postcodeForm';
+import {
+  getActiveDeviceOrigin,
+  getSearchOptionsFormValues,
+  searchOptionsFormSchema,
+  type SearchOptionsFormValues,
+} from '../forms/searchOptionsForm';
 import { useDeviceOrigin } from '../hooks/useDeviceOrigin';
-import { MISSING_POSTCODE_MESSAGE, postcodeInputProps } from '../postcodeField';
 import { LocationFailureBanner } from './LocationFailureBanner';
 
 interface SearchOptionsFormProps {
   preferences: SearchPreferences;
   onSubmit: (search: BusinessSearch) => void;
-}
-
-// deviceOrigin applies while postcode is empty.
-const formSchema = searchFilterSchema
-  .extend({
-    postcode: z.string().trim(),
-    deviceOrigin: searchOriginSchema.nullable(),
-  })
-  .refine(
-    ({ postcode, deviceOrigin }) => postcode !== '' || deviceOrigin !== null,
-    {
-      path: ['postcode'],
-      error: MISSING_POSTCODE_MESSAGE,
-    },
-  );
-
-type FormValues = z.infer<typeof formSchema>;
-
-function getFormValues({ origin, ...filter }: SearchPreferences): FormValues {
-  return origin?.type === 'postcode'
-    ? { ...filter, postcode: origin.postcode, deviceOrigin: null }
-    : { ...filter, postcode: '', deviceOrigin: origin };
 }
 
 export function SearchOptionsForm({
@@ -60,33 +41,24 @@ export function SearchOptionsForm({
   const { t } = useTranslation('businesses');
   const lookUpPostcode = usePostcodeLookup();
   const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: getFormValues(preferences),
+    resolver: zodResolver(searchOptionsFormSchema),
+    defaultValues: getSearchOptionsFormValues(preferences),
   });
   const { control } = form;
-  const values = useWatch({ control });
-  const isUsingDevice =
-    Boolean(values.deviceOrigin) && !values.postcode?.trim();
+  const values = form.watch();
+  const isUsingDevice = getActiveDeviceOrigin(values) !== null;
   const { locateDevice, isLocating, failure } = useDeviceOrigin(origin => {
     form.setValue('deviceOrigin', origin);
     form.setValue('postcode', '', { shouldDirty: true, shouldValidate: true });
   });
 
-  async function handleSubmit({
-    postcode,
-    deviceOrigin,
-    ...filter
-  }: FormValues) {
-    try {
-      const origin =
-        deviceOrigin && postcode === ''
-          ? deviceOrigin
-          : await lookUpPostcode(postcode, filter);
-      onSubmit({ ...filter, origin });
-    } catch (error) {
-      form.setError('postcode', { message: getErrorMessage(error) });
-    }
-  }
+  const handleSubmit = async (validValues: SearchOptionsFormValues) => {
+    const { filter, postcode } = validValues;
+    const origin =
+      getActiveDeviceOrigin(validValues) ??
+      (await lookUpPostcode(postcode, filter));
+    onSubmit({ ...filter, origin });
+  };
 
   return (
     <FormScreen
@@ -94,6 +66,8 @@ export function SearchOptionsForm({
       form={form}
       submitLabel={t('origin.search')}
       onSubmit={handleSubmit}
+      getErrorMessage={getErrorMessage}
+      errorFieldName="postcode"
     >
       {failure && <LocationFailureBanner failure={failure} />}
       <FormCard
@@ -104,7 +78,7 @@ export function SearchOptionsForm({
         <TextField
           control={control}
           name="postcode"
-          enterKeyHint="done"
+          enterKeyHint="go"
           selectTextOnFocus
           {...postcodeInputProps}
         />
@@ -120,7 +94,7 @@ export function SearchOptionsForm({
       <Card title={t('options.radius')}>
         <SegmentedField
           control={control}
-          name="radiusKm"
+          name="filter.radiusKm"
           label={t('options.radius')}
           options={RADIUS_OPTIONS_KM.map(radiusKm => ({
             value: radiusKm,
@@ -131,19 +105,19 @@ export function SearchOptionsForm({
       <Card
         title={t('options.businesses')}
         footer={t(
-          values.includeChains
+          values.filter.includeChains
             ? 'options.chainsIncluded'
             : 'options.chainsExcluded',
         )}
       >
         <SwitchField
           control={control}
-          name="requireMessaging"
+          name="filter.requireMessaging"
           label={t('options.requireMessaging')}
         />
         <SwitchField
           control={control}
-          name="includeChains"
+          name="filter.includeChains"
           label={t('options.includeChains')}
         />
       </Card>

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createSearchApi,
@@ -10,11 +10,31 @@ import {
   buildBusinessPage,
   buildNearbyBusiness,
 } from '@test/factories/businesses';
-import { createFakeApi, FakeApiError } from '@test/fakeApi';
+import { createFakeApi, respondWithError } from '@test/fakeApi';
 import { pressButton, pressControl } from '@test/interactions';
 
-function rejectRequest(): never {
-  throw new FakeApiError(400, 'server_error');
+const rejectRequest = respondWithError(400, 'server_error');
+
+function buildLastPage() {
+  return buildBusinessPage([buildNearbyBusiness({ name: 'Borough Spokes' })]);
+}
+
+function createPagedApi(handleNextPage) {
+  const api = createFakeApi();
+  const firstPage = buildBusinessPage([buildNearbyBusiness()], {
+    nextCursor: 'next',
+  });
+  api.on('get', '/businesses', ({ query }) =>
+    query.cursor ? handleNextPage() : firstPage,
+  );
+  return api;
+}
+
+async function renderAfterFailedRefetch() {
+  const view = await renderSearchResults();
+  view.api.on('get', '/businesses', rejectRequest);
+  await act(() => fireEvent(screen.getByText('Nearby'), 'refresh'));
+  return view;
 }
 
 describe('with results', () => {
@@ -54,20 +74,51 @@ describe('with results', () => {
       screen.getByRole('button', { name: 'Borough Spokes' }),
     ).toBeSelected();
   });
+});
 
-  it('loads the next page at the end of the list', async () => {
-    const api = createFakeApi();
-    const pages = [
-      buildBusinessPage([buildNearbyBusiness()], { nextCursor: '1' }),
-      buildBusinessPage([buildNearbyBusiness({ name: 'Borough Spokes' })]),
-    ];
-    api.on(
-      'get',
-      '/businesses',
-      ({ query }) => pages[Number(query.cursor ?? 0)]!,
-    );
+describe('next page', () => {
+  it('loads at the end of the list', async () => {
+    await renderSearchResults({ api: createPagedApi(buildLastPage) });
 
-    await renderSearchResults({ api });
+    expect(await screen.findByText('Borough Spokes')).toBeOnTheScreen();
+  });
+
+  it('is reported under the loaded results when it fails', async () => {
+    await renderSearchResults({ api: createPagedApi(rejectRequest) });
+
+    expect(await screen.findByText('Couldn’t load more.')).toBeOnTheScreen();
+    expect(screen.getByText('Saffron Hill Cycles')).toBeOnTheScreen();
+  });
+
+  it('loads on Try again', async () => {
+    const handleNextPage = jest
+      .fn(buildLastPage)
+      .mockImplementationOnce(rejectRequest);
+    await renderSearchResults({ api: createPagedApi(handleNextPage) });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Borough Spokes')).toBeOnTheScreen();
+  });
+});
+
+describe('after a failed refetch', () => {
+  it('shows the cached results with their age', async () => {
+    await renderAfterFailedRefetch();
+
+    expect(
+      await screen.findByText(
+        'Couldn’t update. This is from a few seconds ago.',
+      ),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Saffron Hill Cycles')).toBeOnTheScreen();
+  });
+
+  it('updates the results on Try again', async () => {
+    const { api } = await renderAfterFailedRefetch();
+    api.on('get', '/businesses', buildLastPage);
+
+    await pressButton('Try again');
 
     expect(await screen.findByText('Borough Spokes')).toBeOnTheScreen();
   });
@@ -138,7 +189,7 @@ describe('offline', () => {
 
     expect(await screen.findByText('Saffron Hill Cycles')).toBeOnTheScreen();
     expect(
-      screen.getByText('You’re offline. This list is from a few seconds ago.'),
+      screen.getByText('You’re offline. Updated a few seconds ago.'),
     ).toBeOnTheScreen();
   });
 
@@ -152,11 +203,11 @@ describe('offline', () => {
     expect(await screen.findByText('Saffron Hill Cycles')).toBeOnTheScreen();
   });
 
-  it('runs a waiting search on reconnect', async () => {
+  it('runs a paused search on reconnect', async () => {
     const { services } = await renderSearchResults();
     act(() => services.network.setOnline(false));
     await pressControl('radio', 'Computers');
-    await screen.findByText(/will run when you’re back online/);
+    await screen.findByText(/will load when you’re back online/);
 
     await act(async () => services.network.setOnline(true));
 

@@ -2,15 +2,20 @@ import { useRef, useState } from 'react';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
+import {
+  loadNextPage,
+  NextPageStatus,
+  refetchIfOnline,
+  StaleDataBanner,
+} from '@app/components/network';
 import { type BusinessSearch, useNearbyBusinesses } from '@app/data/businesses';
-import { useIsOnline } from '@app/data/hooks';
 import type { NearbyBusiness } from '@app/domain/businesses';
 import { CardCell, ListScreen, SectionHeader } from '@app/ui';
 
+import { getWideningActions } from '../wideningActions';
 import { BusinessRow } from './BusinessRow';
 import { CategoryPicker } from './CategoryPicker';
 import { DeviceOriginRefresher } from './DeviceOriginRefresher';
-import { ResultsAgeBanner } from './ResultsAgeBanner';
 import { ResultsFooter } from './ResultsFooter';
 import { ResultsMap } from './ResultsMap';
 import { ResultsPlaceholder } from './ResultsPlaceholder';
@@ -30,31 +35,20 @@ export function SearchResults({
   const { t } = useTranslation('businesses');
   const listRef = useRef<FlashListRef<NearbyBusiness>>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const isOnline = useIsOnline();
   const query = useNearbyBusinesses(search);
   const businesses = query.data?.businesses ?? [];
   const loadedCount = businesses.length;
-  const sectionProps = { search, query, onSearchChange };
+  const hasResults = loadedCount > 0;
+  const countLabel = query.hasNextPage
+    ? t('results.partialCount', { loadedCount })
+    : loadedCount;
 
-  function handlePinPress(businessId: string) {
+  const handlePinPress = (businessId: string) => {
     setSelectedId(businessId);
     const index = businesses.findIndex(({ id }) => id === businessId);
     // Aligning the row with the bottom edge keeps most of the map in view.
     listRef.current?.scrollToIndex({ index, viewPosition: 1, animated: true });
-  }
-
-  function handleEndReached() {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      query.fetchNextPage();
-    }
-  }
-
-  async function handleRefresh() {
-    // Offline, a refetch stays pending until the connection returns.
-    if (isOnline) {
-      await query.refetch();
-    }
-  }
+  };
 
   const header = (
     <>
@@ -64,8 +58,8 @@ export function SearchResults({
         onChange={category => onSearchChange({ category })}
       />
       {search.origin.type === 'device' && <DeviceOriginRefresher />}
-      {query.data && <ResultsAgeBanner query={query} />}
-      {(loadedCount > 0 || query.isLoading) && (
+      {query.data && <StaleDataBanner query={query} />}
+      {(hasResults || query.isLoading) && (
         <>
           <ResultsMap
             origin={query.data?.origin}
@@ -80,15 +74,20 @@ export function SearchResults({
                 ? 'results.messagingTitle'
                 : 'results.title',
             )}
-            detail={
-              query.hasNextPage
-                ? t('results.partialCount', { loadedCount })
-                : loadedCount || undefined
-            }
+            detail={hasResults ? countLabel : undefined}
           />
         </>
       )}
     </>
+  );
+
+  const footer = query.hasNextPage ? (
+    <NextPageStatus query={query} label={t('results.showMore')} />
+  ) : (
+    <ResultsFooter
+      radiusKm={search.radiusKm}
+      wideningActions={getWideningActions(search, onSearchChange)}
+    />
   );
 
   return (
@@ -108,12 +107,16 @@ export function SearchResults({
         </CardCell>
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={<ResultsPlaceholder {...sectionProps} />}
-      ListFooterComponent={
-        loadedCount > 0 ? <ResultsFooter {...sectionProps} /> : null
+      ListEmptyComponent={
+        <ResultsPlaceholder
+          search={search}
+          query={query}
+          onSearchChange={onSearchChange}
+        />
       }
-      onEndReached={handleEndReached}
-      onRefresh={handleRefresh}
+      ListFooterComponent={hasResults ? footer : null}
+      onEndReached={() => loadNextPage(query)}
+      onRefresh={() => refetchIfOnline(query)}
     />
   );
 }

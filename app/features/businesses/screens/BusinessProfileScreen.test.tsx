@@ -51,9 +51,9 @@ it('says when no app can open a link', async () => {
 
   await pressButton('Call');
 
-  expect(
-    await screen.findByText(/can open \+44 20 7946 0123/),
-  ).toBeOnTheScreen();
+  expect(services.alerts.shownAlerts).toMatchObject([
+    { title: 'No app on this phone can open +44 20 7946 0123.' },
+  ]);
 });
 
 it('omits a website that is not http or https', async () => {

@@ -9,8 +9,8 @@ export function BusinessProfileScreen({
   navigation,
   route,
 }: ScreenProps<'BusinessProfile'>) {
-  const { distanceKm, ...requestParams } = route.params;
-  const query = useBusiness(requestParams.businessId);
+  const { distanceKm, ...requestContext } = route.params;
+  const query = useBusiness(requestContext.businessId);
 
   return (
     <ScrollScreen title="">
@@ -20,7 +20,7 @@ export function BusinessProfileScreen({
             business={business}
             distanceKm={distanceKm}
             onMessagePress={() =>
-              navigation.navigate('ComposeRequest', requestParams)
+              navigation.navigate('ComposeRequest', requestContext)
             }
           />
         )}

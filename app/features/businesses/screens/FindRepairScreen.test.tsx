@@ -27,6 +27,14 @@ it('preselects the category of the item', async () => {
   expect(screen.getByRole('radio', { name: 'Game consoles' })).toBeChecked();
 });
 
+it('preselects the category in the route when the item is deleted', async () => {
+  await renderSearchResults({
+    params: { itemId: 'deleted-item', category: 'bike' },
+  });
+
+  expect(screen.getByRole('radio', { name: 'Bikes' })).toBeChecked();
+});
+
 it('searches the chosen category instead of that of the item', async () => {
   const item = buildItem({ category: 'game_console' });
   const { api } = await renderSearchResults({
@@ -41,16 +49,14 @@ it('searches the chosen category instead of that of the item', async () => {
 });
 
 it('says why an item of category other has no search', async () => {
-  const item = buildItem({ name: 'Kettle', category: 'other' });
+  const item = buildItem({ category: 'other' });
 
   await renderFindRepair({ items: [item], params: { itemId: item.id } });
 
-  expect(
-    await screen.findByText(/“Kettle” is filed under Other/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/is filed under Other/)).toBeOnTheScreen();
 });
 
-it('carries the item through the profile to Compose request', async () => {
+it('passes the item through the profile to Compose request', async () => {
   const item = buildItem({ category: 'bike' });
   const business = buildNearbyBusiness();
   const api = createSearchApi([business]);

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS } from '@app/components/categories';
@@ -8,53 +7,43 @@ import {
 } from '@app/data/businesses';
 import { useItem } from '@app/data/inventory';
 import type { NearbyBusiness } from '@app/domain/businesses';
-import { type Category, isRepairCategory } from '@app/domain/categories';
+import { isRepairCategory } from '@app/domain/categories';
 import type { ScreenProps } from '@app/routes';
 import { EmptyState, PlaceholderRows, ScrollScreen } from '@app/ui';
 
 import { CategoryPicker } from '../components/CategoryPicker';
 import { OriginPrompt } from '../components/OriginPrompt';
 import { SearchResults } from '../components/SearchResults';
+import { useSearchCategory } from '../hooks/useSearchCategory';
 
 export function FindRepairScreen({
   navigation,
   route,
 }: ScreenProps<'FindRepair'>) {
   const { t } = useTranslation('businesses', { keyPrefix: 'findRepair' });
-  const item = useItem(route.params?.itemId);
+  const { category: fallbackCategory, ...requestContext } = route.params ?? {};
+  const item = useItem(requestContext.itemId);
   const { preferences, updatePreferences } = useSearchPreferences();
-  const [chosenCategory, setChosenCategory] = useState<Category>();
-  const requestedCategory = chosenCategory ?? item?.category;
-  const hasPreferences = preferences !== undefined;
+  const [category, setCategory] = useSearchCategory(
+    item?.category ?? fallbackCategory,
+  );
 
-  // Remembering the category makes this the list that an offline restart shows.
-  useEffect(() => {
-    if (
-      hasPreferences &&
-      requestedCategory &&
-      isRepairCategory(requestedCategory)
-    ) {
-      updatePreferences({ category: requestedCategory });
+  const handleSearchChange = (changes: Partial<BusinessSearch>) => {
+    if (changes.category) {
+      setCategory(changes.category);
     }
-  }, [hasPreferences, requestedCategory, updatePreferences]);
-
-  function handleSearchChange({
-    category,
-    ...changes
-  }: Partial<BusinessSearch>) {
-    setChosenCategory(category ?? chosenCategory);
     updatePreferences(changes);
-  }
+  };
 
-  function handleBusinessPress({ id, distanceKm }: NearbyBusiness) {
+  const handleBusinessPress = ({ id, distanceKm }: NearbyBusiness) => {
     navigation.navigate('BusinessProfile', {
-      ...route.params,
+      ...requestContext,
       businessId: id,
       distanceKm,
     });
-  }
+  };
 
-  if (!preferences) {
+  if (!preferences || !category) {
     return (
       <ScrollScreen title={t('title')} hasLargeTitle>
         <PlaceholderRows />
@@ -62,15 +51,14 @@ export function FindRepairScreen({
     );
   }
 
-  const category = requestedCategory ?? preferences.category;
   if (!isRepairCategory(category)) {
     return (
       <ScrollScreen title={t('title')} hasLargeTitle>
-        <CategoryPicker value={category} onChange={setChosenCategory} />
+        <CategoryPicker value={category} onChange={setCategory} />
         <EmptyState
           icons={[CATEGORY_ICONS.other]}
           title={t('otherTitle')}
-          message={t('otherMessage', { itemName: item?.name })}
+          message={t('otherMessage')}
         />
       </ScrollScreen>
     );

@@ -1,10 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Business } from '@app/domain/businesses';
 import { buildBusiness } from '@test/factories/businesses';
 import { buildUser } from '@test/factories/records';
 import { createFakeApi, FakeApiError } from '@test/fakeApi';
-import { fillField, pressButton, pressControl } from '@test/interactions';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  setSwitch,
+} from '@test/interactions';
 import { renderScreen } from '@test/render';
 
 import { ListingFormScreen } from './ListingFormScreen';
@@ -27,7 +32,7 @@ function renderListing(overrides?: Partial<Business>) {
 async function renderListingForm() {
   const view = await renderListing();
   await pressButton('Edit');
-  await screen.findByLabelText('Business name');
+  await screen.findByLabelText('Shop name');
   return view;
 }
 
@@ -39,7 +44,7 @@ describe('Listing', () => {
   it('pauses new requests', async () => {
     const { api } = await renderListing();
 
-    fireEvent(await findPauseSwitch(), 'valueChange', true);
+    await setSwitch('Pause new requests', true);
 
     await screen.findByRole('switch', { checked: true, disabled: false });
     expect(api.getRequests('patch', PATH)).toMatchObject([
@@ -52,7 +57,7 @@ describe('Listing', () => {
     const pauseSwitch = await findPauseSwitch();
     act(() => services.network.setOnline(false));
 
-    fireEvent(pauseSwitch, 'valueChange', true);
+    await setSwitch('Pause new requests', true);
 
     await screen.findByText(/Check your connection/);
     expect(pauseSwitch).not.toBeChecked();
@@ -68,7 +73,7 @@ describe('Listing', () => {
 describe('ListingForm', () => {
   it('shows a saved change in the listing', async () => {
     await renderListingForm();
-    await fillField('Business name', 'Hill Cycles');
+    await fillField('Shop name', 'Hill Cycles');
 
     await pressButton('Save');
 
@@ -89,7 +94,7 @@ describe('ListingForm', () => {
     ]);
   });
 
-  it('shows a change that a colleague saved since the listing loaded', async () => {
+  it('shows a change that other staff saved since the listing loaded', async () => {
     const { api } = await renderListing();
     await findPauseSwitch();
     api.on('get', PATH, () => buildBusiness({ address: '1 New Street' }));
@@ -101,12 +106,12 @@ describe('ListingForm', () => {
 
   it('requires a name', async () => {
     await renderListingForm();
-    await fillField('Business name', ' ');
+    await fillField('Shop name', ' ');
 
     await pressButton('Save');
 
     expect(
-      await screen.findByText('Enter your business’s name.'),
+      await screen.findByText('Enter your shop’s name.'),
     ).toBeOnTheScreen();
   });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   getLastSearchQuery,
@@ -6,7 +6,7 @@ import {
   submitPostcode,
   UNKNOWN_POSTCODE,
 } from '@test/businesses';
-import { pressButton, pressControl } from '@test/interactions';
+import { pressButton, pressControl, setSwitch } from '@test/interactions';
 
 async function renderSearchOptions() {
   const view = await renderSearchResults();
@@ -68,7 +68,7 @@ it.each([
   ['Only those that take messages', { acceptsMessages: 'true' }],
 ])('applies the switch %j', async (name, expectedQuery) => {
   const { api } = await renderSearchOptions();
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', true);
+  await setSwitch(name, true);
 
   await pressButton('Search');
 

@@ -112,3 +112,26 @@ it('keeps the text when storage is full', async () => {
   expect(screen.getByText(/Free up some space/)).toBeVisible();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Thanks');
 });
+
+describe('going back', () => {
+  it('keeps attached photos when the user declines to discard them', async () => {
+    const { navigation, services, attachPhotos } = await openThread();
+    await attachPhotos(1);
+    services.alerts.queueAnswer(false);
+
+    await act(async () => navigation.goBack());
+
+    expect(
+      screen.getByRole('button', { name: 'Remove photo 1' }),
+    ).toBeVisible();
+  });
+
+  it('needs no confirmation for text, which is stored as a draft', async () => {
+    const { navigation } = await openThread();
+    await fillField('Message', 'Is Saturday');
+
+    await act(async () => navigation.goBack());
+
+    expect(navigation.getCurrentRoute().name).toBe('Tabs');
+  });
+});

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '@app/data/session';
 import { SwitchField, TextField } from '@app/ui';
 
-import type { SharingValues } from '../forms/sharingForm';
+import type { SharingFormValues } from '../forms/sharingForm';
 
-/** Needs a FormProvider whose values include SharingValues. */
+/** Needs a FormProvider whose values include SharingFormValues. */
 export function ContactFields() {
   const { t } = useTranslation('messaging', { keyPrefix: 'sharing' });
-  const { control } = useFormContext<SharingValues>();
+  const { control } = useFormContext<SharingFormValues>();
   const sharePhone = useWatch({ control, name: 'sharePhone' });
   const user = useUser();
 

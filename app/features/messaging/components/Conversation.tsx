@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { QueryPlaceholder, StaleDataBanner } from '@app/components/network';
 import {
   getParticipantName,
   useMessages,
@@ -17,25 +18,22 @@ import {
   isReplyOverdue,
   type Thread,
 } from '@app/domain/threads';
-import { spacing, useTheme } from '@app/theme';
+import { spacing } from '@app/theme';
 
 import { useThreadActions } from '../hooks/useThreadActions';
 import { buildTimeline } from '../timeline';
-import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { PlaceholderBubbles } from './PlaceholderBubbles';
-import { QueryPlaceholder } from './QueryPlaceholder';
-import { StaleDataBanner } from './StaleDataBanner';
+import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeaderCard } from './ThreadHeaderCard';
 import { ThreadNotice } from './ThreadNotice';
 
 export function Conversation({ thread }: { thread: Thread }) {
   const { t } = useTranslation('messaging', { keyPrefix: 'thread' });
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
   const role = useRole();
-  const { askAnotherBusiness, unblock } = useThreadActions(thread);
+  const { askAnotherBusiness } = useThreadActions(thread);
   const { messages, queue, query } = useMessages(thread.id);
   useReadTracking(thread, messages, useIsFocused());
 
@@ -43,11 +41,10 @@ export function Conversation({ thread }: { thread: Thread }) {
     () => buildTimeline(thread, role, messages, queue),
     [thread, role, messages, queue],
   );
-  const participantName = getParticipantName(thread, role);
-  const access = getThreadAccess(thread, role);
-  const ownerAction = role === 'owner' ? askAnotherBusiness : undefined;
   const isOverdue =
-    role === 'owner' && access === 'open' && isReplyOverdue(thread, Date.now());
+    role === 'owner' &&
+    getThreadAccess(thread, role) === 'open' &&
+    isReplyOverdue(thread, Date.now());
 
   return (
     // The keyboard covers the bottom inset, which the footer has as padding.
@@ -71,11 +68,14 @@ export function Conversation({ thread }: { thread: Thread }) {
       {entries.length > 0 || query.isSuccess ? (
         <MessageList
           entries={entries}
-          participantName={participantName}
+          participantName={getParticipantName(thread, role)}
           query={query}
           footer={
             isOverdue ? (
-              <ThreadNotice message={t('noReply')} action={ownerAction} />
+              <ThreadNotice
+                message={t('noReply')}
+                action={askAnotherBusiness}
+              />
             ) : null
           }
         />
@@ -90,34 +90,16 @@ export function Conversation({ thread }: { thread: Thread }) {
           />
         </ScrollView>
       )}
-      <View
-        style={[
-          styles.footer,
-          {
-            backgroundColor: colors.card,
-            paddingBottom: insets.bottom + spacing.sm,
-          },
-        ]}
-      >
-        {access === 'open' ? (
-          <Composer threadId={thread.id} />
-        ) : (
-          <ThreadNotice
-            message={t(`access.${access}`, { name: participantName })}
-            action={access === 'blockedBySelf' ? unblock : ownerAction}
-          />
-        )}
-      </View>
+      <ThreadFooter thread={thread} />
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // At large text sizes the header scrolls, so that messages keep their room.
+  // At large text sizes the header scrolls, so that messages stay visible.
   header: { flexGrow: 0, maxHeight: '65%', marginBottom: spacing.sm },
   // Cancels the bottom margin that every card has.
   headerContent: { paddingTop: spacing.xs, marginBottom: -spacing.xl },
   placeholder: { flexGrow: 1 },
-  footer: { paddingTop: spacing.sm },
 });

@@ -33,15 +33,10 @@ export function FailedMessageActions({
       : translateErrorCode(errorCode);
 
   const handleDelete = async () => {
+    const kind = message.request ? 'request' : 'reply';
     const isConfirmed = await requestConfirmation({
-      title: t(
-        message.request ? 'message.deleteRequestTitle' : 'message.deleteTitle',
-      ),
-      message: t(
-        message.request
-          ? 'message.deleteRequestMessage'
-          : 'message.deleteMessage',
-      ),
+      title: t(`message.delete.${kind}.title`),
+      message: t(`message.delete.${kind}.message`),
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });

@@ -1,12 +1,14 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteQueryObserverBaseResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
+
+import { loadNextPage, NextPageStatus } from '@app/components/network';
 
 import { useTimelineAnnouncement } from '../hooks/useTimelineAnnouncement';
 import type { TimelineEntry } from '../timeline';
 import { MessageRow } from './MessageRow';
-import { OlderMessagesStatus } from './OlderMessagesStatus';
 
 interface MessageListProps {
   entries: TimelineEntry[];
@@ -24,6 +26,7 @@ export function MessageList({
   query,
   footer,
 }: MessageListProps) {
+  const { t } = useTranslation('messaging');
   const listRef = useRef<FlashListRef<TimelineEntry>>(null);
   const isAnimated = !useReducedMotion();
   const lastEntry = entries.at(-1);
@@ -38,12 +41,6 @@ export function MessageList({
     }
   }, [lastUnsentId, isAnimated]);
 
-  const handleStartReached = () => {
-    if (query.hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  };
-
   return (
     <FlashList
       ref={listRef}
@@ -53,10 +50,10 @@ export function MessageList({
         <MessageRow entry={entry} participantName={participantName} />
       )}
       ListHeaderComponent={
-        query.hasNextPage ? <OlderMessagesStatus query={query} /> : null
+        <NextPageStatus query={query} label={t('thread.showOlder')} />
       }
       ListFooterComponent={footer}
-      onStartReached={handleStartReached}
+      onStartReached={() => loadNextPage(query)}
       initialScrollIndex={entries.length - 1}
       maintainVisibleContentPosition={{
         autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,

@@ -20,7 +20,7 @@ export function MessageRow({ entry, participantName }: MessageRowProps) {
 
   return (
     <View style={[styles.row, entry.isOwn && styles.ownRow]}>
-      {entry.startsDay && (
+      {entry.isFirstOfDay && (
         <Text
           role="heading"
           variant="badge"

@@ -29,13 +29,11 @@ export function MessageStatus({ status }: { status: DeliveryStatus }) {
       />
     );
   }
-  if (status.isBehindFailure || !isOnline) {
-    return (
-      <StatusText
-        icon="clock-outline"
-        label={t(status.isBehindFailure ? 'waiting' : 'offline')}
-      />
-    );
+  if (status.isBehindFailure) {
+    return <StatusText icon="clock-outline" label={t('waiting')} />;
+  }
+  if (!isOnline) {
+    return <StatusText icon="clock-outline" label={t('offline')} />;
   }
   if (uploadedPhotoCount < photoIds.length) {
     const label = t('uploading', {

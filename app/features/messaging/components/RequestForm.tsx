@@ -12,8 +12,9 @@ import { FormCard, FormScreen, SwitchField, TextField } from '@app/ui';
 import {
   describeSharedDetails,
   getBodyLength,
-  requestSchema,
-  type RequestValues,
+  getRequestFormValues,
+  requestFormSchema,
+  type RequestFormValues,
 } from '../forms/requestForm';
 import { useRequestItem } from '../hooks/useRequestItem';
 import { useSendRequest } from '../hooks/useSendRequest';
@@ -26,33 +27,23 @@ interface RequestFormProps {
   business: Business;
   itemId: string | undefined;
   /** The content of an earlier request, which "Ask another shop" reuses. */
-  initialContent: RequestContent | undefined;
+  sourceRequest: RequestContent | undefined;
   onSent: (threadId: string) => void;
 }
 
 export function RequestForm({
   business,
   itemId,
-  initialContent,
+  sourceRequest,
   onSent,
 }: RequestFormProps) {
   const { t } = useTranslation('messaging');
   const user = useUser();
-  const entry = useRequestItem(business, itemId);
+  const item = useRequestItem(business, itemId, sourceRequest?.item);
   const { threadId, sendRequest } = useSendRequest(business);
-  const form = useForm<RequestValues>({
-    resolver: zodResolver(requestSchema),
-    values: {
-      itemId: entry?.item.id ?? '',
-      issue: entry?.item.conditionNotes ?? '',
-      notes: '',
-      photos: [],
-      ...initialContent,
-      sharePhone: false,
-      shareEmail: false,
-      includeSerial: false,
-      phone: user.phone ?? '',
-    },
+  const form = useForm<RequestFormValues>({
+    resolver: zodResolver(requestFormSchema),
+    values: getRequestFormValues(item, sourceRequest, user),
     // Choosing another item refills only the fields that the owner has not edited.
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
@@ -64,7 +55,7 @@ export function RequestForm({
       title={t('compose.title')}
       form={form}
       submitLabel={t('send')}
-      onSubmit={async validValues => entry && sendRequest(entry, validValues)}
+      onSubmit={async validValues => item && sendRequest(item, validValues)}
       onSubmitted={() => onSent(threadId)}
       getErrorMessage={getErrorMessage}
     >
@@ -74,7 +65,7 @@ export function RequestForm({
         fieldNames={['itemId']}
         title={t('compose.recipient', { name: business.name })}
       >
-        <RequestItemRow businessId={business.id} entry={entry} />
+        <RequestItemRow businessId={business.id} item={item} />
       </FormCard>
       <FormCard control={control} fieldNames={['issue', 'notes']}>
         <TextField
@@ -93,12 +84,12 @@ export function RequestForm({
         />
         <CharacterCounter length={getBodyLength(values)} />
       </FormCard>
-      <RequestPhotosCard control={control} itemId={entry?.item.id} />
+      <RequestPhotosCard control={control} itemId={item?.id} />
       <FormCard
         control={control}
         fieldNames={['phone']}
         title={t('sharing.cardTitle')}
-        footer={describeSharedDetails(values, user, entry?.item)}
+        footer={describeSharedDetails(values, user, item)}
       >
         <FormProvider {...form}>
           <ContactFields />

@@ -7,17 +7,17 @@ import { formatBrandAndModel } from '@app/components/items';
 import { WarrantyBadge } from '@app/components/warranties';
 import { useInventoryList } from '@app/data/inventory';
 import { formatDate } from '@app/domain/dates';
-import type { InventoryEntry } from '@app/domain/inventoryList';
+import type { RequestItem } from '@app/domain/threads';
 import type { ScreenProps } from '@app/routes';
 import { IconTile, Row, Text } from '@app/ui';
 
 interface RequestItemRowProps {
   businessId: string;
-  entry: InventoryEntry | undefined;
+  item: RequestItem | null;
 }
 
 /** Shows the item details that the request sends, and opens the item picker. */
-export function RequestItemRow({ businessId, entry }: RequestItemRowProps) {
+export function RequestItemRow({ businessId, item }: RequestItemRowProps) {
   const { t } = useTranslation('messaging', { keyPrefix: 'compose' });
   const navigation =
     useNavigation<ScreenProps<'ComposeRequest'>['navigation']>();
@@ -26,7 +26,7 @@ export function RequestItemRow({ businessId, entry }: RequestItemRowProps) {
   const handleChoose = () =>
     navigation.navigate('ItemPicker', {
       businessId,
-      selectedItemId: entry?.item.id,
+      selectedItemId: item?.id,
     });
 
   const handleAdd = () => {
@@ -35,7 +35,7 @@ export function RequestItemRow({ businessId, entry }: RequestItemRowProps) {
     navigation.navigate('ItemForm', { newItemId });
   };
 
-  if (!entry) {
+  if (!item) {
     return (
       <Row
         icon={hasItems ? 'archive-outline' : 'plus'}
@@ -45,20 +45,19 @@ export function RequestItemRow({ businessId, entry }: RequestItemRowProps) {
       />
     );
   }
-  const { item, warrantyStatus } = entry;
   return (
     <Row
       title={item.name}
       subtitle={formatBrandAndModel(item)}
       leading={<IconTile {...CATEGORY_ICONS[item.category]} />}
-      trailing={<WarrantyBadge status={warrantyStatus} />}
+      trailing={<WarrantyBadge status={item.warrantyStatus} />}
       onPress={handleChoose}
     >
-      {item.purchaseDate !== null && (
+      {item.purchaseDate ? (
         <Text variant="footnote" color="secondaryText">
           {t('bought', { date: formatDate(item.purchaseDate) })}
         </Text>
-      )}
+      ) : null}
     </Row>
   );
 }

@@ -6,10 +6,10 @@ import { useItemPhotos } from '@app/data/inventory';
 import { MAX_MESSAGE_PHOTOS } from '@app/domain/limits';
 import { ButtonRow } from '@app/ui';
 
-import type { RequestValues } from '../forms/requestForm';
+import type { RequestFormValues } from '../forms/requestForm';
 
 interface RequestPhotosCardProps {
-  control: Control<RequestValues>;
+  control: Control<RequestFormValues>;
   itemId: string | undefined;
 }
 

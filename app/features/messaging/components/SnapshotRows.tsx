@@ -1,53 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOpenLink } from '@app/components/links';
+import { formatBrandAndModel } from '@app/components/items';
+import { useRole } from '@app/data/messaging';
 import { formatDate } from '@app/domain/dates';
-import { formatPhoneNumber } from '@app/domain/phoneNumbers';
-import type { ItemSnapshot, Thread } from '@app/domain/threads';
+import type { ItemSnapshot } from '@app/domain/threads';
 import { ValueRow } from '@app/ui';
 
-interface SnapshotRowsProps {
-  thread: Thread;
-  snapshot: ItemSnapshot;
-}
-
-// A ? or & in the local part would otherwise start the link's header fields.
-function getMailUrl(email: string): string {
-  return `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
-}
-
-export function SnapshotRows({
-  thread: { sharedPhone, sharedEmail },
-  snapshot,
-}: SnapshotRowsProps) {
-  const { t } = useTranslation('messaging', { keyPrefix: 'thread' });
-  const openLink = useOpenLink();
+/** The non-empty fields of snapshot that SnapshotSummary does not show to this role. */
+export function SnapshotRows({ snapshot }: { snapshot: ItemSnapshot }) {
+  const { t } = useTranslation(['messaging', 'items']);
+  const isOwner = useRole() === 'owner';
+  const { purchaseDate, serialNumber, warrantyStatus } = snapshot;
+  const model = formatBrandAndModel(snapshot);
 
   return (
     <>
-      {snapshot.purchaseDate ? (
+      {isOwner && model !== '' && (
+        <ValueRow label={t('thread.model')} value={model} />
+      )}
+      {isOwner && (
         <ValueRow
-          label={t('bought')}
-          value={formatDate(snapshot.purchaseDate)}
-        />
-      ) : null}
-      {snapshot.serialNumber ? (
-        <ValueRow label={t('serialNumber')} value={snapshot.serialNumber} />
-      ) : null}
-      {sharedPhone !== null && (
-        <ValueRow
-          label={t('phone')}
-          value={formatPhoneNumber(sharedPhone)}
-          onPress={() => openLink(`tel:${sharedPhone}`, sharedPhone)}
+          label={t('thread.warranty')}
+          value={t(`items:warrantyStatus.${warrantyStatus}`)}
         />
       )}
-      {sharedEmail !== null && (
-        <ValueRow
-          label={t('email')}
-          value={sharedEmail}
-          onPress={() => openLink(getMailUrl(sharedEmail), sharedEmail)}
-        />
-      )}
+      {purchaseDate ? (
+        <ValueRow label={t('thread.bought')} value={formatDate(purchaseDate)} />
+      ) : null}
+      {serialNumber ? (
+        <ValueRow label={t('thread.serialNumber')} value={serialNumber} />
+      ) : null}
     </>
   );
 }

@@ -49,5 +49,22 @@ it('shows the snapshot without Log repair once the item is deleted', async () =>
   await renderThread(await startFakeMessaging());
 
   expect(screen.getByText('Road bike')).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Log repair' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Log repair' }),
+  ).not.toBeOnTheScreen();
+});
+
+it('shows a business the warranty status in full words', async () => {
+  await renderThread(await startFakeMessaging({ user: { role: 'business' } }));
+
+  expect(screen.getByText('No warranty')).toBeVisible();
+});
+
+it('shows an owner the shared contact details when expanded', async () => {
+  const threads = [buildThread({ sharedEmail: 'sam@example.com' })];
+  await renderThread(await startFakeMessaging({ threads }));
+
+  await pressButton(/Road bike/);
+
+  expect(screen.getByText('sam@example.com')).toBeVisible();
 });

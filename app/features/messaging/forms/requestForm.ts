@@ -1,26 +1,24 @@
 import { z } from 'zod';
 
+import type { RequestContent } from '@app/data/messaging';
 import { MAX_TEXT_LENGTH } from '@app/domain/limits';
-import type { Item, User } from '@app/domain/records';
+import type { User } from '@app/domain/records';
 import { countCodePoints } from '@app/domain/text';
-import { buildRequestBody } from '@app/domain/threads';
+import { buildRequestBody, type RequestItem } from '@app/domain/threads';
 import { i18n } from '@app/i18n';
 
-import { describeSharedContacts, sharingSchema } from './sharingForm';
+import { describeSharedContacts, sharingFormSchema } from './sharingForm';
 
 const t = i18n.getFixedT(null, 'messaging');
 
 export function getBodyLength({
   issue,
   notes,
-}: {
-  issue: string;
-  notes: string;
-}): number {
+}: Pick<RequestContent, 'issue' | 'notes'>): number {
   return countCodePoints(buildRequestBody(issue, notes));
 }
 
-export const requestSchema = sharingSchema
+export const requestFormSchema = sharingFormSchema
   .safeExtend({
     itemId: z.string().min(1, t('compose.itemRequired')),
     issue: z.string(),
@@ -32,14 +30,31 @@ export const requestSchema = sharingSchema
   })
   .refine(values => getBodyLength(values) > 0, {
     path: ['issue'],
-    message: t('compose.issueRequired'),
+    error: t('compose.issueRequired'),
   })
   .refine(values => getBodyLength(values) <= MAX_TEXT_LENGTH, {
     path: ['notes'],
-    message: t('compose.tooLong', { maxLength: MAX_TEXT_LENGTH }),
+    error: t('compose.tooLong', { maxLength: MAX_TEXT_LENGTH }),
   });
 
-export type RequestValues = z.infer<typeof requestSchema>;
+export type RequestFormValues = z.infer<typeof requestFormSchema>;
+
+export function getRequestFormValues(
+  item: RequestItem | null,
+  sourceRequest: RequestContent | undefined,
+  user: User,
+): RequestFormValues {
+  return {
+    itemId: item?.id ?? '',
+    issue: sourceRequest?.issue ?? item?.issue ?? '',
+    notes: sourceRequest?.notes ?? '',
+    photos: sourceRequest?.photos ?? [],
+    sharePhone: false,
+    shareEmail: false,
+    includeSerial: false,
+    phone: user.phone ?? '',
+  };
+}
 
 function describeSerialNumber(serialNumber: string | null | undefined): string {
   return serialNumber
@@ -49,9 +64,9 @@ function describeSerialNumber(serialNumber: string | null | undefined): string {
 
 /** Everything that the business will see of this request. */
 export function describeSharedDetails(
-  values: RequestValues,
+  values: RequestFormValues,
   user: User,
-  item: Item | undefined,
+  item: RequestItem | null,
 ): string {
   return [
     user.displayName

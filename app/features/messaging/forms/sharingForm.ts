@@ -6,7 +6,7 @@ import { i18n } from '@app/i18n';
 
 const t = i18n.getFixedT(null, 'messaging', 'sharing');
 
-export const sharingSchema = z
+export const sharingFormSchema = z
   .object({
     sharePhone: z.boolean(),
     shareEmail: z.boolean(),
@@ -17,22 +17,22 @@ export const sharingSchema = z
     ({ sharePhone, phone }) => !sharePhone || parsePhoneNumber(phone) !== null,
     {
       path: ['phone'],
-      message: t('phoneInvalid'),
+      error: t('phoneInvalid'),
     },
   );
 
-export type SharingValues = z.infer<typeof sharingSchema>;
+export type SharingFormValues = z.infer<typeof sharingFormSchema>;
 
 /** The number to save to the profile before it can be shared, if any. */
 export function getNewPhone(
-  { sharePhone, phone }: SharingValues,
+  { sharePhone, phone }: SharingFormValues,
   user: User,
 ): string | null {
   return sharePhone && user.phone === null ? parsePhoneNumber(phone) : null;
 }
 
 export function describeSharedContacts(
-  { sharePhone, shareEmail, phone }: SharingValues,
+  { sharePhone, shareEmail, phone }: SharingFormValues,
   user: User,
 ): string {
   const phoneNumber = parsePhoneNumber(phone);

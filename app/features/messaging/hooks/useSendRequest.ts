@@ -5,15 +5,18 @@ import { useAppDispatch } from '@app/data/hooks';
 import { enqueueMessage } from '@app/data/messaging';
 import { useUser } from '@app/data/session';
 import type { Business } from '@app/domain/businesses';
-import type { InventoryEntry } from '@app/domain/inventoryList';
-import { buildRequestBody, createItemSnapshot } from '@app/domain/threads';
+import {
+  buildRequestBody,
+  createItemSnapshot,
+  type RequestItem,
+} from '@app/domain/threads';
 
-import type { RequestValues } from '../forms/requestForm';
+import type { RequestFormValues } from '../forms/requestForm';
 import { getNewPhone } from '../forms/sharingForm';
 
 interface RequestSender {
   threadId: string;
-  sendRequest: (entry: InventoryEntry, values: RequestValues) => Promise<void>;
+  sendRequest: (item: RequestItem, values: RequestFormValues) => Promise<void>;
 }
 
 export function useSendRequest(business: Business): RequestSender {
@@ -24,8 +27,8 @@ export function useSendRequest(business: Business): RequestSender {
   const [messageId] = useState(() => generateUuid());
 
   function sendRequest(
-    { item, warrantyStatus }: InventoryEntry,
-    values: RequestValues,
+    item: RequestItem,
+    values: RequestFormValues,
   ): Promise<void> {
     const { issue, notes, photos, includeSerial, sharePhone, shareEmail } =
       values;
@@ -42,7 +45,7 @@ export function useSendRequest(business: Business): RequestSender {
             businessId: business.id,
             itemId: item.id,
             itemSnapshot: createItemSnapshot(item, {
-              warrantyStatus,
+              warrantyStatus: item.warrantyStatus,
               issue,
               includeSerial,
             }),

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Thread } from '@app/domain/threads';
 import { queueActionSheetChoice } from '@test/actionSheet';
@@ -7,7 +7,7 @@ import {
   installSocketSafeTimers,
   startFakeMessaging,
 } from '@test/fakeMessaging';
-import { pressButton, pressControl } from '@test/interactions';
+import { pressButton, pressControl, setSwitch } from '@test/interactions';
 import { renderThread } from '@test/renderThread';
 
 async function openThread(overrides?: Partial<Thread>) {
@@ -43,7 +43,7 @@ it('replaces the composer with a notice after Block', async () => {
   expect(
     await screen.findByText(/You blocked Saffron Hill Cycles/),
   ).toBeVisible();
-  expect(screen.queryByLabelText('Message')).toBeNull();
+  expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
 });
 
 it('says that Block failed when offline', async () => {
@@ -82,7 +82,7 @@ it('stops sharing the e-mail address', async () => {
   const { api, thread } = await openThread({ sharedEmail: 'sam@example.com' });
   api.on('patch', '/threads/{id}', () => thread);
   await chooseMenuAction('Change shared contact details');
-  fireEvent(screen.getByLabelText('Share my e-mail'), 'valueChange', false);
+  await setSwitch('Share my e-mail', false);
 
   await pressButton('Save');
   await screen.findByLabelText('Message');
@@ -92,13 +92,17 @@ it('stops sharing the e-mail address', async () => {
   ]);
 });
 
-it('suggests another shop when the reply is overdue', async () => {
+it('suggests another business when the reply is overdue', async () => {
   const { navigation, thread } = await openThread({ hasBusinessReply: false });
 
   await pressButton('Ask another shop');
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'FindRepair',
-    params: { itemId: thread.itemId, sourceThreadId: thread.id },
+    params: {
+      itemId: thread.itemId,
+      category: 'bike',
+      sourceThreadId: thread.id,
+    },
   });
 });

@@ -65,6 +65,7 @@ export function useThreadActions(
       onPress: () =>
         navigation.navigate('FindRepair', {
           itemId: thread.itemId ?? undefined,
+          category: thread.itemSnapshot?.category,
           sourceThreadId: threadId,
         }),
     },

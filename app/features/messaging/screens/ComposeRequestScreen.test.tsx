@@ -13,7 +13,7 @@ import {
   installSocketSafeTimers,
   startFakeMessaging,
 } from '@test/fakeMessaging';
-import { fillField, pressButton } from '@test/interactions';
+import { fillField, pressButton, setSwitch } from '@test/interactions';
 import { renderScreen } from '@test/render';
 
 import { ComposeRequestScreen } from './ComposeRequestScreen';
@@ -50,21 +50,17 @@ async function renderCompose({
   await screen.findByLabelText('Notes');
 
   async function sendRequest() {
+    const { messages } = messaging.server;
+    const expectedCount = messages.length + 1;
     await pressButton('Send');
-    await waitFor(() => expect(messaging.server.messages).toHaveLength(1));
+    await waitFor(() => expect(messages).toHaveLength(expectedCount));
     const [{ body: thread }] = messaging.api.getRequests(
       'put',
       '/threads/{id}',
     );
-    return { thread, message: messaging.server.messages[0] };
+    return { thread, message: messages.at(-1) };
   }
   return { ...result, sendRequest };
-}
-
-function switchOn(label: string) {
-  return act(async () =>
-    fireEvent(screen.getByLabelText(label), 'valueChange', true),
-  );
 }
 
 beforeEach(installSocketSafeTimers);
@@ -155,7 +151,7 @@ describe('sharing', () => {
 
   it('sends the serial number once it is included', async () => {
     const { sendRequest } = await renderCompose();
-    await switchOn('Include serial number');
+    await setSwitch('Include serial number', true);
 
     const { thread } = await sendRequest();
 
@@ -179,8 +175,8 @@ describe('sharing', () => {
   it('names the shared contact details in the footer', async () => {
     await renderCompose();
 
-    await switchOn('Share my e-mail');
-    await switchOn('Share my phone');
+    await setSwitch('Share my e-mail', true);
+    await setSwitch('Share my phone', true);
     await fillField('Phone number (saved to your profile)', '07400 123456');
 
     expect(
@@ -190,7 +186,7 @@ describe('sharing', () => {
 
   it('refuses to share a phone without a valid number', async () => {
     await renderCompose();
-    await switchOn('Share my phone');
+    await setSwitch('Share my phone', true);
 
     await pressButton('Send');
 
@@ -214,7 +210,7 @@ describe('item', () => {
     await fillField('Search your items', 'road');
 
     expect(screen.getByText('Road bike')).toBeOnTheScreen();
-    expect(screen.queryByText('Laptop')).toBeNull();
+    expect(screen.queryByText('Laptop')).not.toBeOnTheScreen();
   });
 
   it('refills the issue when it changes', async () => {
@@ -249,31 +245,55 @@ describe('item', () => {
 });
 
 describe('asking another business', () => {
-  it('reuses the request with sharing switched off', async () => {
-    await renderCompose({
-      params: { itemId: laptop.id, sourceThreadId: THREAD_ID },
-      serverData: {
-        threads: [
-          buildThread({
-            itemSnapshot: buildItemSnapshot({ issue: 'No sound' }),
-            sharedEmail: 'sam@example.com',
-          }),
-        ],
-        messages: [
-          {
-            senderRole: 'owner',
-            body: 'No sound. Since Monday.',
-            photoIds: ['photo-1'],
-          },
-        ],
-      },
+  function renderReusedRequest(options = {}) {
+    const thread = buildThread({
+      itemId: laptop.id,
+      itemSnapshot: buildItemSnapshot({
+        name: 'Laptop',
+        modelNumber: 'X13',
+        serialNumber: 'PF-4K2L9',
+        issue: 'No sound',
+      }),
+      sharedEmail: 'sam@example.com',
     });
+    const message = {
+      senderRole: 'owner',
+      body: 'No sound. Since Monday.',
+      photoIds: ['photo-1'],
+    };
+    return renderCompose({
+      params: { itemId: laptop.id, sourceThreadId: THREAD_ID },
+      serverData: { threads: [thread], messages: [message] },
+      ...options,
+    });
+  }
+
+  it('reuses the text and photos of the request', async () => {
+    await renderReusedRequest();
 
     expect(screen.getByLabelText('What’s wrong')).toHaveDisplayValue(
       'No sound',
     );
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Since Monday.');
     expect(screen.getByText('Photos · 1 of 6')).toBeVisible();
-    expect(screen.getByText(/They can only reply here/)).toBeVisible();
+  });
+
+  it('starts with every sharing switch off', async () => {
+    await renderReusedRequest();
+
+    expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(3);
+  });
+
+  it('sends the snapshot of a deleted item without its serial number', async () => {
+    const { sendRequest } = await renderReusedRequest({ items: [] });
+    await pressButton('Remove photo 1');
+
+    const { thread } = await sendRequest();
+
+    expect(thread.itemSnapshot).toMatchObject({
+      name: 'Laptop',
+      modelNumber: 'X13',
+      serialNumber: null,
+    });
   });
 });

@@ -1,33 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
+import { QueryPlaceholder } from '@app/components/network';
 import { useBusiness } from '@app/data/businesses';
 import { useRequestContent } from '@app/data/messaging';
 import type { ScreenProps } from '@app/routes';
-import { HeaderButton, ScrollScreen } from '@app/ui';
+import { CancelButton, ScrollScreen } from '@app/ui';
 
-import { QueryPlaceholder } from '../components/QueryPlaceholder';
 import { RequestForm } from '../components/RequestForm';
 
 export function ComposeRequestScreen({
   navigation,
   route,
 }: ScreenProps<'ComposeRequest'>) {
-  const { t } = useTranslation(['messaging', 'common']);
+  const { t } = useTranslation('messaging');
   const { businessId, itemId, sourceThreadId } = route.params;
   const businessQuery = useBusiness(businessId);
   const contentQuery = useRequestContent(sourceThreadId);
+  const isContentMissing = sourceThreadId !== undefined && !contentQuery.data;
 
-  if (!businessQuery.data || (sourceThreadId && !contentQuery.data)) {
+  if (!businessQuery.data || isContentMissing) {
     return (
-      <ScrollScreen
-        title={t('compose.title')}
-        headerLeft={
-          <HeaderButton
-            label={t('common:cancel')}
-            onPress={navigation.goBack}
-          />
-        }
-      >
+      <ScrollScreen title={t('compose.title')} headerLeft={<CancelButton />}>
         <QueryPlaceholder
           query={businessQuery.data ? contentQuery : businessQuery}
         />
@@ -38,7 +31,7 @@ export function ComposeRequestScreen({
     <RequestForm
       business={businessQuery.data}
       itemId={itemId}
-      initialContent={contentQuery.data}
+      sourceRequest={contentQuery.data}
       onSent={threadId => navigation.replace('Thread', { threadId })}
     />
   );

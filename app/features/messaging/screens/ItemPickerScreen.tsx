@@ -8,10 +8,10 @@ import { useInventoryList, useItem } from '@app/data/inventory';
 import type { ScreenProps } from '@app/routes';
 import {
   ButtonRow,
+  CancelButton,
   Card,
   CardCell,
   EmptyState,
-  HeaderButton,
   ListScreen,
   SearchField,
   StatusText,
@@ -21,12 +21,13 @@ export function ItemPickerScreen({
   navigation,
   route,
 }: ScreenProps<'ItemPicker'>) {
-  const { t } = useTranslation(['messaging', 'common']);
+  const { t } = useTranslation('messaging');
   const { businessId, selectedItemId } = route.params;
   const [query, setQuery] = useState('');
   const { entries } = useInventoryList({ query });
   const [newItemId] = useState(() => generateUuid());
   const isNewItemSaved = useItem(newItemId) !== undefined;
+  const emptyReason = query === '' ? 'noItems' : 'noMatch';
 
   const handleSelect = useCallback(
     (itemId: string) =>
@@ -38,6 +39,7 @@ export function ItemPickerScreen({
     [navigation, businessId],
   );
 
+  // Selects the item that Item form saved, once that form has closed.
   useFocusEffect(
     useCallback(() => {
       if (isNewItemSaved) {
@@ -49,9 +51,7 @@ export function ItemPickerScreen({
   return (
     <ListScreen
       title={t('compose.chooseItem')}
-      headerLeft={
-        <HeaderButton label={t('common:cancel')} onPress={navigation.goBack} />
-      }
+      headerLeft={<CancelButton />}
       data={entries}
       keyExtractor={({ item }) => item.id}
       ListHeaderComponent={
@@ -90,8 +90,8 @@ export function ItemPickerScreen({
       ListEmptyComponent={
         <EmptyState
           icons={[{ icon: 'magnify', color: 'gray' }]}
-          title={t('itemPicker.noMatchTitle')}
-          message={t('itemPicker.noMatchMessage')}
+          title={t(`itemPicker.${emptyReason}.title`)}
+          message={t(`itemPicker.${emptyReason}.message`)}
         />
       }
     />

@@ -1,28 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  loadNextPage,
+  NextPageStatus,
+  QueryPlaceholder,
+  refetchIfOnline,
+  StaleDataBanner,
+} from '@app/components/network';
 import { ThreadRow } from '@app/components/threads';
-import { useIsOnline } from '@app/data/hooks';
 import { useRole, useThreadList } from '@app/data/messaging';
-import { CardCell, Chip, ChipRow, ListScreen, Section, Spinner } from '@app/ui';
+import { CardCell, Chip, ChipRow, ListScreen } from '@app/ui';
 
 import { EmptyThreadList } from '../components/EmptyThreadList';
-import { QueryPlaceholder } from '../components/QueryPlaceholder';
-import { StaleDataBanner } from '../components/StaleDataBanner';
 
 /** Messages for an owner, and the inbox for a business. */
 export function MessagesScreen() {
   const { t } = useTranslation('messaging', { keyPrefix: 'list' });
   const role = useRole();
-  const isOnline = useIsOnline();
   const [unreadOnly, setUnreadOnly] = useState(false);
   const { entries, isLoaded, query } = useThreadList({ unreadOnly });
-
-  const handleEndReached = () => {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      void query.fetchNextPage();
-    }
-  };
+  const hasEntries = entries.length > 0;
 
   return (
     <ListScreen
@@ -35,14 +33,12 @@ export function MessagesScreen() {
           <ThreadRow entry={entry} />
         </CardCell>
       )}
-      onRefresh={isOnline ? query.refetch : undefined}
-      onEndReached={handleEndReached}
+      onRefresh={() => refetchIfOnline(query)}
+      onEndReached={() => loadNextPage(query)}
       ListHeaderComponent={
         <>
-          {(isLoaded || entries.length > 0) && (
-            <StaleDataBanner query={query} />
-          )}
-          {(unreadOnly || entries.length > 0) && (
+          {(isLoaded || hasEntries) && <StaleDataBanner query={query} />}
+          {(unreadOnly || hasEntries) && (
             <ChipRow label={t('filter')}>
               <Chip
                 label={t('all')}
@@ -69,11 +65,7 @@ export function MessagesScreen() {
         )
       }
       ListFooterComponent={
-        query.isFetchingNextPage ? (
-          <Section>
-            <Spinner />
-          </Section>
-        ) : null
+        <NextPageStatus query={query} label={t('showOlder')} />
       }
     />
   );

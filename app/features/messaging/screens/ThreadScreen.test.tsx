@@ -76,7 +76,7 @@ describe('receiving', () => {
     const messages = [{ body: 'Oldest' }, {}, {}, {}];
     await renderThread(await startFakeMessaging({ messages }));
 
-    await pressButton('Load earlier messages');
+    await pressButton('Show older messages');
 
     expect(await screen.findByText('Oldest')).toBeOnTheScreen();
   });
@@ -192,8 +192,8 @@ describe('read marks', () => {
     act(() => services.appState.setForeground(false));
 
     await receiveMessage({ body: 'Later' });
-    // The ack proves that the server has received every earlier frame.
     await waitForBubbles(['Hello', 'Later']);
+    // The ack of this message proves that the server has received every earlier frame.
     await sendMessage('Thanks');
     await screen.findByText(/· Sent$/);
 

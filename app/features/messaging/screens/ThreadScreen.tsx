@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { QueryPlaceholder } from '@app/components/network';
 import { getParticipantName, useRole, useThread } from '@app/data/messaging';
 import type { ScreenProps } from '@app/routes';
 import { useScreenHeader } from '@app/ui';
 
 import { Conversation } from '../components/Conversation';
 import { PlaceholderBubbles } from '../components/PlaceholderBubbles';
-import { QueryPlaceholder } from '../components/QueryPlaceholder';
 import { ThreadMenuButton } from '../components/ThreadMenuButton';
 
 export function ThreadScreen({ route }: ScreenProps<'Thread'>) {

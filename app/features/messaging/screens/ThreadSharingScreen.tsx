@@ -13,8 +13,8 @@ import { ContactFields } from '../components/ContactFields';
 import {
   describeSharedContacts,
   getNewPhone,
-  sharingSchema,
-  type SharingValues,
+  sharingFormSchema,
+  type SharingFormValues,
 } from '../forms/sharingForm';
 
 export function ThreadSharingScreen({ route }: ScreenProps<'ThreadSharing'>) {
@@ -26,7 +26,7 @@ export function ThreadSharingScreen({ route }: ScreenProps<'ThreadSharing'>) {
     route.params.threadId,
   );
   const form = useForm({
-    resolver: zodResolver(sharingSchema),
+    resolver: zodResolver(sharingFormSchema),
     defaultValues: {
       sharePhone: Boolean(thread?.sharedPhone),
       shareEmail: Boolean(thread?.sharedEmail),
@@ -34,7 +34,7 @@ export function ThreadSharingScreen({ route }: ScreenProps<'ThreadSharing'>) {
     },
   });
 
-  const handleSubmit = async (values: SharingValues) => {
+  const handleSubmit = async (values: SharingFormValues) => {
     const phone = getNewPhone(values, user);
     if (phone) {
       await dispatch(updateAccount({ phone }));

@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { getErrorMessage } from '@app/api/errors';
-import { codeInputProps, codeSchema } from '@app/components/accounts';
+import { codeFormSchema, codeInputProps } from '@app/components/accounts';
 import { useAppDispatch } from '@app/data/hooks';
 import { confirmEmailChange } from '@app/data/session';
 import {
@@ -16,8 +15,6 @@ import {
   TextField,
 } from '@app/ui';
 
-const formSchema = z.object({ code: codeSchema });
-
 interface EmailCodeFormProps {
   email: string;
   onRestart: () => void;
@@ -27,7 +24,7 @@ export function EmailCodeForm({ email, onRestart }: EmailCodeFormProps) {
   const { t } = useTranslation('settings', { keyPrefix: 'emailChange' });
   const dispatch = useAppDispatch();
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(codeFormSchema),
     defaultValues: { code: '' },
   });
 
@@ -37,13 +34,19 @@ export function EmailCodeForm({ email, onRestart }: EmailCodeFormProps) {
       form={form}
       onSubmit={({ code }) => dispatch(confirmEmailChange({ email, code }))}
       getErrorMessage={getErrorMessage}
+      errorFieldName="code"
     >
       <Introduction
         icons={[{ icon: 'email-check-outline', color: 'indigo' }]}
         message={t('codeSent', { email })}
       />
       <FormCard control={form.control} fieldNames={['code']}>
-        <TextField control={form.control} name="code" {...codeInputProps} />
+        <TextField
+          control={form.control}
+          name="code"
+          enterKeyHint="go"
+          {...codeInputProps}
+        />
       </FormCard>
       <Card>
         <ButtonRow label={t('restart')} onPress={onRestart} />

@@ -30,9 +30,9 @@ export function ExportCard({ format }: { format: ExportFormat }) {
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
       const { hasPendingChanges } = await dispatch(syncNow());
-      const isIncomplete =
-        hasPendingChanges || (format === 'zip' && messageCount > 0);
-      if (!isIncomplete || (await confirmIncompleteExport())) {
+      const hasUnsentMessages = format === 'zip' && messageCount > 0;
+      const isComplete = !hasPendingChanges && !hasUnsentMessages;
+      if (isComplete || (await confirmIncompleteExport())) {
         await dispatch(shareExport(format));
       }
     },

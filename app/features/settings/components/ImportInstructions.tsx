@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@app/api/errors';
 import { OfflineBanner } from '@app/components/network';
-import { Banner, Button, Card, Introduction, Row, Section } from '@app/ui';
+import { Button, Card, ErrorBanner, Introduction, Row, Section } from '@app/ui';
 
 const ILLUSTRATION_ICONS = [
   { icon: 'file-table-outline', color: 'green' },
@@ -24,11 +24,7 @@ export function ImportInstructions({
   return (
     <>
       {error ? (
-        <Banner
-          icon="alert-circle"
-          color="error"
-          message={getErrorMessage(error)}
-        />
+        <ErrorBanner message={getErrorMessage(error)} />
       ) : (
         <OfflineBanner message={t('offline')} />
       )}

@@ -9,8 +9,9 @@ import { useAppDispatch } from '@app/data/hooks';
 import type { ImportPreview } from '@app/data/imports';
 import { importItems } from '@app/data/inventory';
 import {
-  Banner,
+  CancelButton,
   CardCell,
+  ErrorBanner,
   HeaderButton,
   ListScreen,
   ProgressBar,
@@ -37,7 +38,7 @@ export function ImportPreviewList({
   preview,
   onPickFile,
 }: ImportPreviewListProps) {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings', { keyPrefix: 'import' });
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
@@ -46,19 +47,14 @@ export function ImportPreviewList({
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => dispatch(importItems(preview, setProgress)),
     onSuccess: count => {
-      showSnackbar(t('import.imported', { count }));
+      showSnackbar(t('imported', { count }));
       navigation.navigate('Tabs', { screen: 'InventoryTab' }, { pop: true });
     },
   });
 
   function renderEntry({ item: entry }: { item: PreviewEntry }) {
     if (entry.type === 'header') {
-      return (
-        <SectionHeader
-          title={t(`import.${entry.section}`)}
-          detail={entry.count}
-        />
-      );
+      return <SectionHeader title={t(entry.section)} detail={entry.count} />;
     }
     return (
       <CardCell isFirst={entry.isFirst} isLast={entry.isLast}>
@@ -73,15 +69,13 @@ export function ImportPreviewList({
 
   return (
     <ListScreen
-      title={t('import.title')}
-      headerLeft={
-        <HeaderButton label={t('common:cancel')} onPress={navigation.goBack} />
-      }
+      title={t('title')}
+      headerLeft={<CancelButton />}
       headerRight={
         newItemCount > 0 && (
           <HeaderButton
             isPrimary
-            label={t('import.submit')}
+            label={t('submit')}
             isBusy={isPending}
             onPress={mutate}
           />
@@ -92,16 +86,10 @@ export function ImportPreviewList({
       renderItem={renderEntry}
       ListHeaderComponent={
         <>
-          {error && (
-            <Banner
-              icon="alert-circle"
-              color="error"
-              message={getErrorMessage(error)}
-            />
-          )}
+          {error && <ErrorBanner message={getErrorMessage(error)} />}
           {isPending && (
             <Section>
-              <ProgressBar label={t('import.progress')} progress={progress} />
+              <ProgressBar label={t('progress')} progress={progress} />
             </Section>
           )}
           <ImportSummary

@@ -9,7 +9,7 @@ import { Row } from '@app/ui';
 export function JoinBusinessRow() {
   const { t } = useTranslation('settings', { keyPrefix: 'joinBusiness' });
   const navigation = useNavigation();
-  const itemCount = useInventoryList({}).counts.total;
+  const itemCount = useInventoryList().counts.total;
   const threadCount = useThreadList({}).entries.length;
 
   if (itemCount > 0 || threadCount > 0) {

@@ -1,15 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { getErrorMessage } from '@app/api/errors';
-import { emailInputProps, emailSchema } from '@app/components/accounts';
+import { emailFormSchema, emailInputProps } from '@app/components/accounts';
 import { useAppDispatch } from '@app/data/hooks';
 import { requestEmailChange, useUser } from '@app/data/session';
 import { FormCard, FormScreen, Introduction, TextField } from '@app/ui';
-
-const formSchema = z.object({ email: emailSchema });
 
 interface NewEmailFormProps {
   initialEmail: string;
@@ -21,7 +18,7 @@ export function NewEmailForm({ initialEmail, onCodeSent }: NewEmailFormProps) {
   const dispatch = useAppDispatch();
   const currentEmail = useUser().email;
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
 
@@ -33,6 +30,7 @@ export function NewEmailForm({ initialEmail, onCodeSent }: NewEmailFormProps) {
       onSubmit={({ email }) => dispatch(requestEmailChange(email))}
       onSubmitted={() => onCodeSent(form.getValues('email').trim())}
       getErrorMessage={getErrorMessage}
+      errorFieldName="email"
     >
       <Introduction
         icons={[{ icon: 'email-outline', color: 'indigo' }]}
@@ -48,7 +46,7 @@ export function NewEmailForm({ initialEmail, onCodeSent }: NewEmailFormProps) {
           name="email"
           label={t('newEmail')}
           autoFocus
-          enterKeyHint="done"
+          enterKeyHint="go"
           {...emailInputProps}
         />
       </FormCard>

@@ -1,32 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '@app/data/hooks';
-import { useNotificationPermission } from '@app/data/permissions';
-import { requestReminderPermission } from '@app/data/reminders';
+import {
+  requestNotificationPermission,
+  useNotificationPermission,
+} from '@app/data/permissions';
 import { useUser } from '@app/data/session';
-import { usePlatformServices } from '@app/platform';
-import { ButtonRow, Card } from '@app/ui';
+import { ButtonRow, Card, useOpenSettingsAction } from '@app/ui';
 
 import { NotificationSwitch } from './NotificationSwitch';
 
 export function NotificationsCard() {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings', { keyPrefix: 'notifications' });
   const dispatch = useAppDispatch();
-  const { permissions } = usePlatformServices();
+  const openSettingsAction = useOpenSettingsAction();
   const { role } = useUser();
-  const { data: permissionStatus = 'granted', refetch } =
-    useNotificationPermission();
-
-  async function handleAllowPress() {
-    await dispatch(requestReminderPermission());
-    await refetch();
-  }
+  const { data: permissionStatus = 'granted' } = useNotificationPermission();
 
   return (
-    <Card
-      title={t('notifications.title')}
-      footer={t(`notifications.footer.${permissionStatus}`)}
-    >
+    <Card title={t('title')} footer={t(`footer.${permissionStatus}`)}>
       {role === 'owner' && (
         <NotificationSwitch name="warrantyRemindersEnabled" />
       )}
@@ -34,16 +26,11 @@ export function NotificationsCard() {
       <NotificationSwitch name="emailNotificationsEnabled" />
       {permissionStatus === 'denied' && (
         <ButtonRow
-          label={t('notifications.allow')}
-          onPress={handleAllowPress}
+          label={t('allow')}
+          onPress={() => dispatch(requestNotificationPermission())}
         />
       )}
-      {permissionStatus === 'blocked' && (
-        <ButtonRow
-          label={t('common:openSettings')}
-          onPress={permissions.openSettings}
-        />
-      )}
+      {permissionStatus === 'blocked' && <ButtonRow {...openSettingsAction} />}
     </Card>
   );
 }

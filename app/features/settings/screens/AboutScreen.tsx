@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenLink } from '@app/components/links';
+import { buildMailUrl, useOpenLink } from '@app/components/links';
 import { useUser } from '@app/data/session';
 import { APP_VERSION } from '@app/domain/version';
 import { AppLogo, Card, Row, ScrollScreen, Section, Text } from '@app/ui';
@@ -40,7 +40,7 @@ export function AboutScreen() {
           subtitle={supportEmail}
           icon="lifebuoy"
           iconColor="orange"
-          onPress={() => openLink(`mailto:${supportEmail}`, supportEmail)}
+          onPress={() => openLink(buildMailUrl(supportEmail), supportEmail)}
         />
       </Card>
       <Card title={t('data.title')} footer={t('data.footer')}>

@@ -19,7 +19,7 @@ export function DeleteAccountScreen({
     mutationFn: () => dispatch(deleteAccount()),
   });
 
-  async function handleDeletePress() {
+  const handleDeletePress = async () => {
     const isConfirmed = await requestConfirmation({
       title: t('confirmTitle'),
       message: t('confirmMessage'),
@@ -29,7 +29,7 @@ export function DeleteAccountScreen({
     if (isConfirmed) {
       mutate();
     }
-  }
+  };
 
   return (
     <ScrollScreen title={t('title')}>

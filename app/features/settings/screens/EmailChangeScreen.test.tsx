@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildUser } from '@test/factories/records';
+import { respondWithError } from '@test/fakeApi';
 import { fillField, pressButton } from '@test/interactions';
 import { renderScreen } from '@test/render';
 
@@ -15,6 +16,31 @@ async function renderCodeStep() {
   await pressButton('Next');
   return api;
 }
+
+it('requests the code on the return key', async () => {
+  const { api } = await renderScreen(EmailChangeScreen);
+  api.on('post', '/account/email/request', () => undefined);
+  await fillField('New e-mail address', NEW_EMAIL);
+
+  fireEvent(screen.getByLabelText('New e-mail address'), 'submitEditing');
+
+  expect(await screen.findByText(/code we sent to new@/)).toBeOnTheScreen();
+});
+
+it('explains a refused code and keeps it in the field', async () => {
+  const api = await renderCodeStep();
+  api.on(
+    'post',
+    '/account/email/verify',
+    respondWithError(400, 'invalid_code'),
+  );
+  await fillField('Code', '123456');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/wrong or has expired/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('123456');
+});
 
 it('confirms the new address with its code', async () => {
   const api = await renderCodeStep();

@@ -7,10 +7,10 @@ export function EmailChangeScreen() {
   const [email, setEmail] = useState('');
   const [step, setStep] = useState<'email' | 'code'>('email');
 
-  function handleCodeSent(newEmail: string) {
+  const handleCodeSent = (newEmail: string) => {
     setEmail(newEmail);
     setStep('code');
-  }
+  };
 
   return step === 'email' ? (
     <NewEmailForm initialEmail={email} onCodeSent={handleCodeSent} />

@@ -66,7 +66,9 @@ it('offers no import of a file that was imported before', async () => {
 
   await screen.findByText('Nothing new to add');
 
-  expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: 'Import' }),
+  ).not.toBeOnTheScreen();
 });
 
 it('repeats the preview with the date order that the user selects', async () => {

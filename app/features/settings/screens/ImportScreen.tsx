@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ScreenProps } from '@app/routes';
 import {
-  HeaderButton,
+  CancelButton,
   PlaceholderRows,
   ScrollScreen,
   SectionHeader,
@@ -13,8 +12,8 @@ import { ImportInstructions } from '../components/ImportInstructions';
 import { ImportPreviewList } from '../components/ImportPreviewList';
 import { useImportFile } from '../hooks/useImportFile';
 
-export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
-  const { t } = useTranslation(['settings', 'common']);
+export function ImportScreen() {
+  const { t } = useTranslation('settings', { keyPrefix: 'import' });
   const { state, pickFile } = useImportFile();
 
   if (state.status === 'parsed') {
@@ -28,18 +27,13 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   }
 
   return (
-    <ScrollScreen
-      title={t('import.title')}
-      headerLeft={
-        <HeaderButton label={t('common:cancel')} onPress={navigation.goBack} />
-      }
-    >
+    <ScrollScreen title={t('title')} headerLeft={<CancelButton />}>
       {state.status === 'idle' && (
         <ImportInstructions error={state.error} onPickFile={pickFile} />
       )}
       {state.status === 'parsing' && (
         <>
-          <SectionHeader size="small" title={t('import.parsing')} />
+          <SectionHeader size="small" title={t('parsing')} />
           <PlaceholderRows />
         </>
       )}

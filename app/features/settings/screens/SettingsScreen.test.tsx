@@ -1,17 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@dev/services';
 import { buildItem, buildUser } from '@test/factories/records';
-import { pressButton } from '@test/interactions';
+import { pressButton, setSwitch } from '@test/interactions';
 import { renderScreen } from '@test/render';
 
 import { SettingsScreen } from './SettingsScreen';
-
-async function switchOff(name) {
-  await act(async () =>
-    fireEvent(screen.getByRole('switch', { name }), 'valueChange', false),
-  );
-}
 
 it.each([
   ['Warranty reminders', 'warrantyRemindersEnabled'],
@@ -21,7 +15,7 @@ it.each([
   const { api } = await renderScreen(SettingsScreen);
   api.on('patch', '/account', ({ body }) => buildUser(body));
 
-  await switchOff(label);
+  await setSwitch(label, false);
 
   expect(api.getRequests('patch', '/account')).toMatchObject([
     { body: { [field]: false } },
@@ -31,7 +25,7 @@ it.each([
 it('reverts a switch that could not be saved', async () => {
   await renderScreen(SettingsScreen, { isOnline: false });
 
-  await switchOff('New messages');
+  await setSwitch('New messages', false);
 
   await screen.findByText(/can’t reach Fixfolio/);
   expect(
@@ -58,7 +52,7 @@ it('offers an invite code to an empty account', async () => {
 it('offers no invite code to an account with items', async () => {
   await renderScreen(SettingsScreen, { items: [buildItem()] });
 
-  expect(screen.queryByText('Enter your invite code')).toBeNull();
+  expect(screen.queryByText('Enter your invite code')).not.toBeOnTheScreen();
 });
 
 it.each(['Import items', 'Warranty reminders'])(
@@ -70,7 +64,7 @@ it.each(['Import items', 'Warranty reminders'])(
 
     expect(
       screen.queryByText(text, { includeHiddenElements: true }),
-    ).toBeNull();
+    ).not.toBeOnTheScreen();
   },
 );
 

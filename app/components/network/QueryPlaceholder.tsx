@@ -3,23 +3,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@app/api/errors';
-import { OfflineState } from '@app/components/network';
-import { ErrorState, PlaceholderRows } from '@app/ui';
+import { type Action, EmptyState, ErrorState, PlaceholderRows } from '@app/ui';
 
 interface QueryPlaceholderProps {
   query: QueryObserverBaseResult;
   loadingContent?: ReactNode;
+  offlineAction?: Action;
 }
 
-/** Stands for a query's data while it is loading, offline or failed. */
+/** Replaces a query's data while the query is loading, offline or failed. */
 export function QueryPlaceholder({
   query,
   loadingContent = <PlaceholderRows />,
+  offlineAction,
 }: QueryPlaceholderProps) {
-  const { t } = useTranslation('messaging');
+  const { t } = useTranslation('common');
 
   if (query.isPaused) {
-    return <OfflineState message={t('loadsWhenOnline')} />;
+    return (
+      <EmptyState
+        icons={[{ icon: 'cloud-off-outline', color: 'gray' }]}
+        title={t('offline')}
+        message={t('query.offline')}
+        action={offlineAction}
+      />
+    );
   }
   if (query.isError) {
     return (

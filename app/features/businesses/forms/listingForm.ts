@@ -8,20 +8,20 @@ import { formatPhoneNumber } from '@app/domain/phoneNumbers';
 import { i18n } from '@app/i18n';
 import { createTextSchema } from '@app/ui';
 
-import { MISSING_POSTCODE_MESSAGE } from './postcodeField';
+import { postcodeSchema } from './postcodeForm';
 
 const t = i18n.getFixedT(null, 'businesses', 'listingForm');
 
 // The server alone validates phone, website and postcode: see getFieldErrors.
 export const listingFormSchema = z.object({
-  name: createTextSchema(t('name'), MAX_LINE_LENGTH).min(1, t('missingName')),
+  name: createTextSchema(t('name'), MAX_LINE_LENGTH).min(1, t('nameRequired')),
   description: createTextSchema(t('description'), MAX_TEXT_LENGTH),
-  categories: z.array(z.enum(REPAIR_CATEGORIES)).min(1, t('missingCategory')),
+  categories: z.array(z.enum(REPAIR_CATEGORIES)).min(1, t('categoryRequired')),
   hoursText: createTextSchema(t('hours'), MAX_TEXT_LENGTH),
   phone: createTextSchema(t('phone'), MAX_LINE_LENGTH),
   website: createTextSchema(t('website'), MAX_LINE_LENGTH),
   address: createTextSchema(t('address'), MAX_LINE_LENGTH),
-  postcode: z.string().trim().min(1, MISSING_POSTCODE_MESSAGE),
+  postcode: postcodeSchema,
 });
 
 export type ListingFormValues = z.infer<typeof listingFormSchema>;

@@ -1,8 +1,8 @@
-import { createOwner } from '../support/accounts';
-import { openTab, pressButton } from '../support/actions';
-import { test } from '../support/fixtures';
-import { sendMessage } from '../support/messaging';
-import { captureScreen } from './captureScreen';
+import { createOwner } from '../../support/accounts';
+import { openTab, pressButton } from '../../support/actions';
+import { test } from '../../support/fixtures';
+import { sendMessage } from '../../support/messaging';
+import { captureScreen } from '../captureScreen';
 
 const THREAD_LIST_URL = /\/threads(\?|$)/;
 

@@ -1,14 +1,18 @@
-import { createOwner } from '../support/accounts';
-import { fillField, pressButton } from '../support/actions';
-import { test } from '../support/fixtures';
+import { createOwner } from '../../support/accounts';
+import { fillField, pressButton } from '../../support/actions';
+import { test } from '../../support/fixtures';
 import {
   attachPhotos,
+  BUSINESS_LOGIN,
   createLaptopOwner,
   openComposeRequest,
   sendMessage,
   sendRequest,
-} from '../support/messaging';
-import { captureScreen } from './captureScreen';
+} from '../../support/messaging';
+import { captureScreen } from '../captureScreen';
+
+const LONG_ITEM_NAME =
+  'Convertible touchscreen laptop with docking station, stylus and extended battery';
 
 test('compose request', async ({ openDevice }) => {
   const page = await openDevice({ login: 'owner' });
@@ -35,6 +39,24 @@ test('incomplete request', async ({ openDevice }) => {
   await page.getByRole('switch', { name: 'Share my phone' }).click();
   await pressButton(page, 'Send');
   await captureScreen(page, 'messaging/compose-errors');
+});
+
+test('request about an item with a long name', async ({ openDevice }) => {
+  const owner = await createOwner({
+    items: [{ name: LONG_ITEM_NAME, category: 'computer', brand: 'Lenovo' }],
+  });
+  const page = await openDevice({ login: owner.email });
+  await openComposeRequest(page);
+  await captureScreen(page, 'messaging/compose-long-name');
+
+  await sendRequest(page, 'The hinge is cracked');
+  const businessPage = await openDevice({ login: BUSINESS_LOGIN });
+  await businessPage.getByText(LONG_ITEM_NAME).waitFor();
+  await captureScreen(businessPage, 'messaging/inbox-long-name');
+
+  await businessPage.getByText(LONG_ITEM_NAME).click();
+  await businessPage.getByLabel('Customer: The hinge').waitFor();
+  await captureScreen(businessPage, 'messaging/thread-long-name');
 });
 
 test('unsent request', async ({ openDevice }) => {

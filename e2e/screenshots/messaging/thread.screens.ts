@@ -3,8 +3,8 @@ import {
   fillField,
   openTab,
   pressButton,
-} from '../support/actions';
-import { test } from '../support/fixtures';
+} from '../../support/actions';
+import { test } from '../../support/fixtures';
 import {
   attachPhotos,
   BUSINESS_LOGIN,
@@ -12,8 +12,8 @@ import {
   openComposeRequest,
   sendMessage,
   sendRequest,
-} from '../support/messaging';
-import { captureScreen } from './captureScreen';
+} from '../../support/messaging';
+import { captureScreen } from '../captureScreen';
 
 const LONG_TEXT = 'The screen flickers when the lid moves. '.repeat(50).trim();
 

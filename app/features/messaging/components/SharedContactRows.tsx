@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { buildMailUrl, useOpenLink } from '@app/components/links';
+import { formatPhoneNumber } from '@app/domain/phoneNumbers';
+import type { Thread } from '@app/domain/threads';
+import { ValueRow } from '@app/ui';
+
+export function SharedContactRows({ thread }: { thread: Thread }) {
+  const { t } = useTranslation('messaging', { keyPrefix: 'thread' });
+  const openLink = useOpenLink();
+  const { sharedPhone, sharedEmail } = thread;
+
+  return (
+    <>
+      {sharedPhone !== null && (
+        <ValueRow
+          label={t('phone')}
+          value={formatPhoneNumber(sharedPhone)}
+          onPress={() => openLink(`tel:${sharedPhone}`, sharedPhone)}
+        />
+      )}
+      {sharedEmail !== null && (
+        <ValueRow
+          label={t('email')}
+          value={sharedEmail}
+          onPress={() => openLink(buildMailUrl(sharedEmail), sharedEmail)}
+        />
+      )}
+    </>
+  );
+}

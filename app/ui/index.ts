@@ -3,13 +3,13 @@ export { Avatar } from './Avatar/Avatar';
 export { Badge, type StatusColor } from './Badge/Badge';
 export { CountBadge } from './Badge/CountBadge';
 export { Banner } from './Banner/Banner';
+export { ErrorBanner } from './Banner/ErrorBanner';
 export { type Action, Button } from './Button/Button';
 export { Card } from './Card/Card';
 export { CardCell } from './Card/CardCell';
 export { Chip } from './Chip/Chip';
 export { ChipRow } from './Chip/ChipRow';
 export { EmptyState } from './EmptyState/EmptyState';
-export { Illustration } from './EmptyState/Illustration';
 export { ErrorBoundary } from './ErrorBoundary/ErrorBoundary';
 export { ErrorState } from './ErrorState/ErrorState';
 export { ErrorText } from './ErrorText/ErrorText';
@@ -20,13 +20,16 @@ export {
   TextField,
 } from './Form/fields';
 export { FormCard } from './Form/FormCard';
-export { FormScreen } from './Form/FormScreen';
+export { FormScreen, type FormScreenProps } from './Form/FormScreen';
 export { createTextSchema } from './Form/textSchema';
+export { useDiscardConfirmation } from './Form/useDiscardConfirmation';
 export { useSubmitLock } from './Form/useSubmitLock';
+export { CancelButton } from './HeaderButton/CancelButton';
 export { HeaderButton } from './HeaderButton/HeaderButton';
 export { type SheetAction, useActionSheet } from './hooks/useActionSheet';
 export { useAnnouncement } from './hooks/useAnnouncement';
 export { useConfirmation } from './hooks/useConfirmation';
+export { useOpenSettingsAction } from './hooks/useOpenSettingsAction';
 export {
   HorizontalScrollView,
   type ScrollViewRef,
@@ -38,6 +41,7 @@ export { Introduction } from './Introduction/Introduction';
 export { PlaceholderRows } from './PlaceholderRows/PlaceholderRows';
 export { ProgressBar } from './ProgressBar/ProgressBar';
 export { ButtonRow } from './Row/ButtonRow';
+export { ChoiceRow } from './Row/ChoiceRow';
 export { Row } from './Row/Row';
 export { RowContainer } from './Row/RowContainer';
 export { SegmentedRow } from './Row/SegmentedRow';

@@ -19,7 +19,7 @@ function getInitials(name: string): string {
   const words = name.match(/[\p{L}\p{N}]\S*/gu) ?? [];
   return words
     .slice(0, 2)
-    .map(([initial]) => initial)
+    .map(([firstCodePoint]) => firstCodePoint)
     .join('')
     .toUpperCase();
 }

@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: spacing.xs,
   },
   large: {
     minHeight: sizes.button,
@@ -86,6 +85,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.chip,
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.tile,
   },
   label: { flexShrink: 1 },

@@ -18,7 +18,7 @@ export interface CardProps extends Pick<
   title?: string;
   titleSize?: SectionHeaderProps['size'];
   footer?: string;
-  /** Empty entries are skipped, so that a caller can pass optional messages. */
+  /** Null, undefined and repeated entries are skipped. */
   errors?: readonly (string | null | undefined)[];
   children: ReactNode;
 }
@@ -32,7 +32,9 @@ export function Card({
   errors = [],
   children,
 }: CardProps) {
-  const errorMessages = [...new Set(errors)].flatMap(message => message || []);
+  const errorMessages = [...new Set(errors)].filter(
+    message => typeof message === 'string',
+  );
   const hasNotes = errorMessages.length > 0 || footer !== undefined;
 
   const notes = (

@@ -21,6 +21,7 @@ interface ChipRowProps {
   children: ReactNode;
 }
 
+/** Scrolls horizontally, and starts with the selected chip in view. */
 export function ChipRow({ label, children }: ChipRowProps) {
   const scrollViewRef = useRef<ScrollViewRef>(null);
   const windowWidth = useWindowDimensions().width;
@@ -36,11 +37,7 @@ export function ChipRow({ label, children }: ChipRowProps) {
   };
 
   return (
-    <HorizontalScrollView
-      ref={scrollViewRef}
-
-      style={styles.scrollView}
-    >
+    <HorizontalScrollView ref={scrollViewRef} style={styles.scrollView}>
       <SelectedChipLayoutContext value={scrollToChip}>
         <View role="group" aria-label={label} style={styles.chips}>
           {children}

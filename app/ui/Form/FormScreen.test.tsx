@@ -1,25 +1,51 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { fillField, pressButton } from '@test/interactions';
 import { renderScreen } from '@test/render';
 
 import { TextField } from './fields';
-import { FormScreen } from './FormScreen';
+import { FormCard } from './FormCard';
+import { FormScreen, type FormScreenProps } from './FormScreen';
 
-function renderForm(onSubmit: () => Promise<void> = async () => {}) {
+type Values = { name: string };
+
+function renderForm(props?: Partial<FormScreenProps<Values, Values>>) {
   function NameFormScreen() {
     const form = useForm({ defaultValues: { name: '' } });
+    const { control } = form;
     return (
-      <FormScreen title="Profile" form={form} onSubmit={onSubmit}>
-        <TextField control={form.control} name="name" label="Name" />
+      <FormScreen
+        title="Profile"
+        form={form}
+        onSubmit={async () => {}}
+        {...props}
+      >
+        <FormCard control={control} fieldNames={['name']}>
+          <TextField
+            control={control}
+            name="name"
+            label="Name"
+            enterKeyHint="go"
+          />
+        </FormCard>
       </FormScreen>
     );
   }
   return renderScreen(NameFormScreen, { routeName: 'ProfileForm' });
 }
 
-it('closes an unchanged form without asking', async () => {
+function pressReturnKey() {
+  return act(async () => {
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+  });
+}
+
+function rejectSubmit() {
+  return Promise.reject(new Error('Storage is full'));
+}
+
+it('closes an unchanged form without a confirmation', async () => {
   const { navigation } = await renderForm();
 
   await pressButton('Cancel');
@@ -27,23 +53,27 @@ it('closes an unchanged form without asking', async () => {
   expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
 });
 
-it.each([
-  [false, 'ProfileForm'],
-  [true, 'Tabs'],
-])(
-  'after going back and answering %s to Discard, shows %s',
-  async (isConfirmed, expectedRouteName) => {
-    const { navigation, services } = await renderForm();
-    await fillField('Name', 'Sam');
-    services.alerts.queueAnswer(isConfirmed);
+it('stays open when the discard confirmation is cancelled', async () => {
+  const { navigation, services } = await renderForm();
+  await fillField('Name', 'Sam');
+  services.alerts.queueAnswer(false);
 
-    await act(async () => navigation.goBack());
+  await act(async () => navigation.goBack());
 
-    expect(navigation.getCurrentRoute()?.name).toBe(expectedRouteName);
-  },
-);
+  expect(navigation.getCurrentRoute()?.name).toBe('ProfileForm');
+});
 
-it('closes a saved form without asking', async () => {
+it('closes when the discard confirmation is accepted', async () => {
+  const { navigation, services } = await renderForm();
+  await fillField('Name', 'Sam');
+  services.alerts.queueAnswer(true);
+
+  await act(async () => navigation.goBack());
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
+});
+
+it('closes a saved form without a confirmation', async () => {
   const { navigation } = await renderForm();
   await fillField('Name', 'Sam');
 
@@ -53,7 +83,7 @@ it('closes a saved form without asking', async () => {
 });
 
 it('disables Save while saving', async () => {
-  await renderForm(() => new Promise(() => {}));
+  await renderForm({ onSubmit: () => new Promise(() => {}) });
 
   await pressButton('Save');
 
@@ -63,7 +93,7 @@ it('disables Save while saving', async () => {
 });
 
 it('shows a failed save', async () => {
-  await renderForm(() => Promise.reject(new Error('Storage is full')));
+  await renderForm({ onSubmit: rejectSubmit });
 
   await pressButton('Save');
 
@@ -74,10 +104,40 @@ it('closes when a second attempt succeeds', async () => {
   const onSubmit = jest
     .fn()
     .mockRejectedValueOnce(new Error('Storage is full'));
-  const { navigation } = await renderForm(onSubmit);
+  const { navigation } = await renderForm({ onSubmit });
   await pressButton('Save');
 
   await pressButton('Save');
 
   expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
+});
+
+it('clears the error of errorFieldName when that field changes', async () => {
+  await renderForm({ onSubmit: rejectSubmit, errorFieldName: 'name' });
+  await pressButton('Save');
+  await screen.findByRole('alert');
+
+  await fillField('Name', 'Sam');
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+it('submits on the return key of a "go" field', async () => {
+  const onSubmit = jest.fn();
+  await renderForm({ onSubmit });
+  await fillField('Name', 'Sam');
+
+  await pressReturnKey();
+
+  expect(onSubmit).toHaveBeenCalledWith({ name: 'Sam' });
+});
+
+it('ignores the return key while saving', async () => {
+  const onSubmit = jest.fn(() => new Promise(() => {}));
+  await renderForm({ onSubmit });
+  await pressButton('Save');
+
+  await pressReturnKey();
+
+  expect(onSubmit).toHaveBeenCalledTimes(1);
 });

@@ -2,21 +2,23 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import {
+  type FieldPath,
   type FieldValues,
   type UseFormReturn,
   useFormState,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@app/ui/Banner/Banner';
+import { ErrorBanner } from '@app/ui/Banner/ErrorBanner';
+import { CancelButton } from '@app/ui/HeaderButton/CancelButton';
 import { HeaderButton } from '@app/ui/HeaderButton/HeaderButton';
 import { ScrollScreen } from '@app/ui/Screen/ScrollScreen';
 
+import { SubmitContext } from './SubmitContext';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { CardRegistryContext, useErrorScrolling } from './useErrorScrolling';
-import { SubmitLockContext } from './useSubmitLock';
 
-interface FormScreenProps<Values extends FieldValues, Output> {
+export interface FormScreenProps<Values extends FieldValues, Output> {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel?: string;
@@ -26,7 +28,11 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   onSubmitted?: () => void;
   /** Describes a rejection of `onSubmit`. */
   getErrorMessage?: (error: unknown) => string;
-  /** Goes back without asking, for example once the edited record is deleted. */
+  /** The field that shows a rejection of `onSubmit`. The default is a banner. */
+  errorFieldName?: FieldPath<Values>;
+  /** Disables submitting, and is shown as the reason. */
+  blockingError?: string;
+  /** Goes back without the discard confirmation. */
   shouldClose?: boolean;
   children: ReactNode;
 }
@@ -38,6 +44,8 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSubmit,
   onSubmitted,
   getErrorMessage,
+  errorFieldName,
+  blockingError,
   shouldClose = false,
   children,
 }: FormScreenProps<Values, Output>) {
@@ -45,20 +53,24 @@ export function FormScreen<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful, submitCount } =
     useFormState({ control: form.control });
+  const bannerMessage = blockingError ?? errors.root?.message;
   const { cardRegistry, scrollViewRef, contentRef, scrollToFirstError } =
-    useErrorScrolling();
+    useErrorScrolling(bannerMessage);
   const [lockCount, setLockCount] = useState(0);
+  const isBusy = isSubmitting || isSubmitSuccessful || lockCount > 0;
+  const isBlocked = blockingError !== undefined;
   useDiscardConfirmation(isDirty && !isSubmitSuccessful && !shouldClose);
 
   const handleSubmit = form.handleSubmit(async values => {
     try {
       await onSubmit(values);
     } catch (error) {
-      form.setError('root', {
+      form.setError(errorFieldName ?? 'root', {
         message: getErrorMessage?.(error) ?? t('form.saveFailed'),
       });
     }
   });
+  const submitForm = isBusy || isBlocked ? undefined : handleSubmit;
 
   const handleSubmitSettled = useEffectEvent(() => {
     if (!isSubmitSuccessful) {
@@ -87,30 +99,23 @@ export function FormScreen<Values extends FieldValues, Output>({
     <ScrollScreen
       ref={scrollViewRef}
       title={title}
-      headerLeft={
-        <HeaderButton label={t('cancel')} onPress={() => navigation.goBack()} />
-      }
+      headerLeft={<CancelButton />}
       headerRight={
         <HeaderButton
           isPrimary
           label={submitLabel ?? t('save')}
-          isBusy={isSubmitting || isSubmitSuccessful || lockCount > 0}
+          isBusy={isBusy}
+          isDisabled={isBlocked}
           onPress={handleSubmit}
         />
       }
     >
       <View ref={contentRef} collapsable={false}>
-        {errors.root?.message !== undefined && (
-          <Banner
-            icon="alert-circle"
-            color="error"
-            message={errors.root.message}
-          />
-        )}
+        {bannerMessage !== undefined && <ErrorBanner message={bannerMessage} />}
         <CardRegistryContext value={cardRegistry}>
-          <SubmitLockContext value={[lockCount, setLockCount]}>
+          <SubmitContext value={{ submitForm, lockCount, setLockCount }}>
             {children}
-          </SubmitLockContext>
+          </SubmitContext>
         </CardRegistryContext>
       </View>
     </ScrollScreen>

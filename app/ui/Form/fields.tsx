@@ -1,3 +1,4 @@
+import { use } from 'react';
 import {
   type Control,
   type FieldPath,
@@ -9,7 +10,9 @@ import { DateRow, type DateRowProps } from '@app/ui/Row/DateRow';
 import { SegmentedRow } from '@app/ui/Row/SegmentedRow';
 import { SwitchRow, type SwitchRowProps } from '@app/ui/Row/SwitchRow';
 import { TextFieldRow, type TextFieldRowProps } from '@app/ui/Row/TextFieldRow';
-import type { ChoiceProps } from '@app/ui/SegmentedControl/SegmentedControl';
+import type { SegmentedControlProps } from '@app/ui/SegmentedControl/SegmentedControl';
+
+import { SubmitContext } from './SubmitContext';
 
 /** A row's props, with the value and its handler replaced by a form field. */
 type FieldProps<RowProps, Values extends FieldValues, Output> = Omit<
@@ -22,6 +25,7 @@ type FieldProps<RowProps, Values extends FieldValues, Output> = Omit<
   rules?: { deps: FieldPath<Values> };
 };
 
+/** With `enterKeyHint="go"`, the return key submits the enclosing `FormScreen`. */
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
@@ -29,6 +33,7 @@ export function TextField<Values extends FieldValues, Output>({
   ...rowProps
 }: FieldProps<TextFieldRowProps, Values, Output>) {
   const { field, fieldState } = useController({ control, name, rules });
+  const { submitForm } = use(SubmitContext);
 
   return (
     <TextFieldRow
@@ -37,6 +42,7 @@ export function TextField<Values extends FieldValues, Output>({
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       isInvalid={fieldState.invalid}
+      {...(rowProps.enterKeyHint === 'go' && { onSubmitEditing: submitForm })}
       {...rowProps}
     />
   );
@@ -78,7 +84,7 @@ export function SegmentedField<Values extends FieldValues, Output>({
   name,
   rules,
   ...rowProps
-}: FieldProps<ChoiceProps<string | number>, Values, Output>) {
+}: FieldProps<SegmentedControlProps<string | number>, Values, Output>) {
   const { field } = useController({ control, name, rules });
 
   return (

@@ -2,6 +2,8 @@ import {
   type ComponentRef,
   createContext,
   type RefObject,
+  useCallback,
+  useEffect,
   useRef,
   useState,
 } from 'react';
@@ -24,24 +26,33 @@ interface ErrorScrolling {
   scrollToFirstError: (errors: FieldErrors) => void;
 }
 
-export function useErrorScrolling(): ErrorScrolling {
+/** Also scrolls to the top of the form whenever `bannerMessage` appears there. */
+export function useErrorScrolling(
+  bannerMessage: string | undefined,
+): ErrorScrolling {
   const [cardRegistry] = useState<CardRegistry>(() => new Map());
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewRef>(null);
   const isMotionReduced = useReducedMotion();
 
-  const scrollToOffset = (y: number) =>
-    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  const scrollToOffset = useCallback(
+    (y: number) =>
+      scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced }),
+    [isMotionReduced],
+  );
+
+  useEffect(() => {
+    if (bannerMessage !== undefined) {
+      scrollToOffset(0);
+    }
+  }, [bannerMessage, scrollToOffset]);
 
   const scrollToFirstError = (errors: FieldErrors) => {
-    const [, cardRef] =
-      [...cardRegistry].find(([fieldName]) => get(errors, fieldName)) ?? [];
-    if (cardRef?.current && contentRef.current) {
-      cardRef.current.measureLayout(contentRef.current, (_x, y) =>
-        scrollToOffset(y),
-      );
+    const fieldName = [...cardRegistry.keys()].find(name => get(errors, name));
+    const card = fieldName && cardRegistry.get(fieldName)?.current;
+    if (card && contentRef.current) {
+      card.measureLayout(contentRef.current, (_x, y) => scrollToOffset(y));
     } else {
-      // An error that belongs to no field is shown above the first card.
       scrollToOffset(0);
     }
   };

@@ -1,21 +1,13 @@
-import {
-  createContext,
-  type Dispatch,
-  type SetStateAction,
-  use,
-  useEffect,
-} from 'react';
+import { use, useEffect } from 'react';
 
-type LockCountState = [number, Dispatch<SetStateAction<number>>];
-
-export const SubmitLockContext = createContext<LockCountState>([0, () => {}]);
+import { SubmitContext } from './SubmitContext';
 
 /**
  * Disables the enclosing form's submit button while a field is still producing
  * its value. Returns whether any field of the form holds a lock.
  */
 export function useSubmitLock(isLocked: boolean): boolean {
-  const [lockCount, setLockCount] = use(SubmitLockContext);
+  const { lockCount, setLockCount } = use(SubmitContext);
 
   useEffect(() => {
     if (!isLocked) {

@@ -1,6 +1,6 @@
 import { Platform, StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '@app/theme';
+import { opacities, sizes, spacing } from '@app/theme';
 import type { Action } from '@app/ui/Button/Button';
 import { Spinner } from '@app/ui/Spinner/Spinner';
 import { Text } from '@app/ui/Text/Text';
@@ -11,6 +11,7 @@ const MAX_FONT_SCALE = 1.3;
 
 interface HeaderButtonProps extends Omit<Action, 'icon'> {
   isPrimary?: boolean;
+  isDisabled?: boolean;
 }
 
 export function HeaderButton({
@@ -18,14 +19,15 @@ export function HeaderButton({
   onPress,
   isPrimary = false,
   isBusy = false,
+  isDisabled = false,
 }: HeaderButtonProps) {
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, isDisabled && styles.disabled]}
     >
       {isBusy ? (
         <Spinner />
@@ -50,4 +52,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: Platform.OS === 'ios' ? spacing.sm : spacing.lg,
   },
+  disabled: { opacity: opacities.disabled },
 });

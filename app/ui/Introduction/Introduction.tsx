@@ -1,21 +1,29 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@app/theme';
-import { Illustration } from '@app/ui/EmptyState/Illustration';
 import type { ColoredIcon } from '@app/ui/IconTile/IconTile';
 import { Section } from '@app/ui/Section/Section';
 import { Text } from '@app/ui/Text/Text';
 
-interface IntroductionProps {
+import { Illustration } from './Illustration';
+
+export interface IntroductionProps {
+  /** One to five icons for the illustration, the main one first. */
   icons: readonly ColoredIcon[];
+  title?: string;
   message: string;
 }
 
-/** An illustration and a sentence above a screen's cards. */
-export function Introduction({ icons, message }: IntroductionProps) {
+/** An illustration and a sentence above a screen's cards or buttons. */
+export function Introduction({ icons, title, message }: IntroductionProps) {
   return (
     <Section style={styles.section}>
       <Illustration icons={icons} />
+      {title !== undefined && (
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+      )}
       <Text variant="callout" color="secondaryText" isCentered>
         {message}
       </Text>
@@ -24,5 +32,5 @@ export function Introduction({ icons, message }: IntroductionProps) {
 }
 
 const styles = StyleSheet.create({
-  section: { paddingHorizontal: spacing.xl },
+  section: { paddingHorizontal: spacing.lg },
 });

@@ -9,6 +9,7 @@ interface ProgressBarProps {
   color?: ColorName;
 }
 
+/** Paper's progress bar always reports `busy`, which is wrong for a static value. */
 export function ProgressBar({
   label,
   progress,

@@ -11,7 +11,10 @@ import { RowContainer, type RowContainerProps } from './RowContainer';
 // With less width than this for the text, `trailing` wraps under it.
 const MIN_TEXT_WIDTH = 88;
 
-interface RowProps extends Omit<RowContainerProps, 'style' | 'hasLeadingTile'> {
+export interface RowProps extends Omit<
+  RowContainerProps,
+  'style' | 'hasLeadingTile'
+> {
   title: string;
   subtitle?: string;
   subtitleColor?: ColorName;
@@ -33,7 +36,7 @@ export function Row({
   numberOfLines,
   icon,
   iconColor = 'blue',
-  leading = icon && <IconTile icon={icon} color={iconColor} />,
+  leading,
   trailing,
   onPress,
   hasChevron = onPress !== undefined,
@@ -41,15 +44,17 @@ export function Row({
   ...containerProps
 }: RowProps) {
   const { fontScale } = useWindowDimensions();
+  const leadingTile =
+    leading ?? (icon && <IconTile icon={icon} color={iconColor} />);
 
   return (
     <RowContainer
       onPress={onPress}
-      hasLeadingTile={leading !== undefined}
+      hasLeadingTile={leadingTile !== undefined}
       style={styles.row}
       {...containerProps}
     >
-      {leading}
+      {leadingTile}
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="rowTitle" numberOfLines={numberOfLines}>

@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '@app/theme';
 import {
-  type ChoiceProps,
   SegmentedControl,
+  type SegmentedControlProps,
 } from '@app/ui/SegmentedControl/SegmentedControl';
 
 import { RowContainer } from './RowContainer';
 
-export function SegmentedRow<Value>(props: ChoiceProps<Value>) {
+export function SegmentedRow<Value>(props: SegmentedControlProps<Value>) {
   return (
     <RowContainer style={styles.row}>
       <SegmentedControl {...props} />

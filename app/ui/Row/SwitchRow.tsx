@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { spacing } from '@app/theme';
+import { sizes, spacing } from '@app/theme';
 import { Text } from '@app/ui/Text/Text';
+import { Touchable } from '@app/ui/Touchable/Touchable';
 
 import { RowContainer } from './RowContainer';
 
@@ -13,6 +14,7 @@ export interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
+/** A native switch is smaller than a touch target, so its label also toggles it. */
 export function SwitchRow({
   label,
   value,
@@ -21,21 +23,33 @@ export function SwitchRow({
 }: SwitchRowProps) {
   return (
     <RowContainer style={styles.row}>
-      <Text aria-hidden style={styles.label}>
-        {label}
-      </Text>
+      <Touchable
+        aria-hidden
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
+        <Text>{label}</Text>
+      </Touchable>
       <Switch
-        aria-label={label}
+        // Switch does not support aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}
-        hitSlop={spacing.md}
       />
     </RowContainer>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0 },
+  label: {
+    flex: 1,
+    minHeight: sizes.row,
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.md,
+  },
 });

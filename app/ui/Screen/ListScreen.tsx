@@ -13,7 +13,10 @@ interface ListScreenProps<Entry>
     ScreenHeaderOptions,
     Omit<FlashListProps<Entry>, 'onRefresh' | 'refreshing'> {
   ref?: Ref<FlashListRef<Entry>>;
-  /** Enables pull-to-refresh, whose indicator shows until the promise settles. */
+  /**
+   * Enables pull-to-refresh, whose indicator shows until the promise settles.
+   * Android remounts the list when this changes to or from undefined.
+   */
   onRefresh?: () => Promise<unknown>;
 }
 

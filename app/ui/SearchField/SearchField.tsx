@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.card,
   },
-  input: { flex: 1, minHeight: sizes.touchTarget },
+  input: { flex: 1, minHeight: sizes.touchTarget, marginRight: spacing.sm },
 });

@@ -4,7 +4,7 @@ import { radii, sizes, spacing, useTheme } from '@app/theme';
 import { Text } from '@app/ui/Text/Text';
 import { Touchable } from '@app/ui/Touchable/Touchable';
 
-export interface ChoiceProps<Value> {
+export interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -16,7 +16,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>) {
+}: SegmentedControlProps<Value>) {
   const { colors } = useTheme();
 
   return (
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs + spacing.xxs,
   },

@@ -6,7 +6,9 @@ import {
   useState,
 } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { radii, spacing } from '@app/theme';
 import { useAnnouncement } from '@app/ui/hooks/useAnnouncement';
@@ -26,6 +28,8 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
     text => setState({ message: text, isVisible: true }),
     [],
   );
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const isMotionReduced = useReducedMotion();
   useAnnouncement(isVisible ? message : undefined);
 
   return (
@@ -36,6 +40,8 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
         visible={isVisible}
         duration={Snackbar.DURATION_SHORT}
         onDismiss={() => setState({ message, isVisible: false })}
+        theme={{ animation: { scale: isMotionReduced ? 0 : 1 } }}
+        wrapperStyle={{ bottom: keyboardHeight }}
         style={styles.snackbar}
       >
         {message}

@@ -7,5 +7,11 @@ export function Spinner({ color = 'secondaryText' }: { color?: ColorName }) {
   const { t } = useTranslation('common');
   const { colors } = useTheme();
 
-  return <ActivityIndicator aria-label={t('loading')} color={colors[color]} />;
+  // ActivityIndicator does not support aria-label.
+  return (
+    <ActivityIndicator
+      accessibilityLabel={t('loading')}
+      color={colors[color]}
+    />
+  );
 }

@@ -18,9 +18,7 @@ export function StatusText({
 }: StatusTextProps) {
   return (
     <View style={styles.container}>
-      <View style={styles.icon}>
-        <Icon name={icon} color={color} size={14} />
-      </View>
+      <Icon name={icon} color={color} size={14} />
       <Text variant="footnote" color={color} style={styles.label}>
         {label}
       </Text>
@@ -29,7 +27,6 @@ export function StatusText({
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', gap: spacing.xs },
-  icon: { paddingTop: spacing.xxs },
+  container: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   label: { flexShrink: 1 },
 });

@@ -12,7 +12,7 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A button without a look of its own, which dims while pressed. */
+/** An unstyled button, whose opacity is reduced while it is pressed. */
 export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <Pressable

@@ -31,9 +31,9 @@ export function useActionSheet(): (options: ActionSheetOptions) => void {
         options: [...actions.map(action => action.label), t('cancel')],
         cancelButtonIndex: actions.length,
         cancelButtonTintColor: colors.accent,
-        destructiveButtonIndex: actions.flatMap((action, index) =>
-          action.isDestructive ? index : [],
-        ),
+        destructiveButtonIndex: actions
+          .filter(action => action.isDestructive)
+          .map(action => actions.indexOf(action)),
         // iOS shows the system sheet and ignores the options below.
         useModal: true,
         showSeparators: true,
@@ -48,13 +48,16 @@ export function useActionSheet(): (options: ActionSheetOptions) => void {
         containerStyle: {
           paddingTop: title ? 0 : spacing.sm,
           paddingBottom: insets.bottom + spacing.sm,
-
           borderTopLeftRadius: radii.card,
           borderTopRightRadius: radii.card,
           backgroundColor: colors.card,
         },
       },
-      (selectedIndex = actions.length) => actions[selectedIndex]?.onPress(),
+      selectedIndex => {
+        if (selectedIndex !== undefined) {
+          actions[selectedIndex]?.onPress();
+        }
+      },
     );
   };
 }

@@ -86,7 +86,6 @@ test('a warranty that ends before it starts cannot be saved', async ({
   await pressButton(page, /^Laptop/);
   await pressButton(page, 'Add warranty');
   await page.getByRole('radio', { name: 'End date' }).click();
-  await pressButton(page, 'Add date: Ends');
   await page.getByLabel('Ends', { exact: true }).fill('2025-01-20');
   await pressButton(page, 'Save');
 

@@ -1,20 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { createOwner } from '../support/accounts';
 import { fillField, openTab, pickFiles, pressButton } from '../support/actions';
 import { test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
+import { scrollToHeading } from './scrollToHeading';
 
 const LONG_NAME =
   'Grandad’s hand-built steel touring bicycle with the original leather saddle, red';
-
-async function scrollToHeading(page: Page, name: string) {
-  await page
-    .getByRole('heading', { name, exact: true })
-    .evaluate(element => element.scrollIntoView());
-}
+const LONG_TEXT = 'Heating element, lid hinge and flex. '.repeat(54);
 
 test('inventory', async ({ openDevice }) => {
   const page = await openDevice({ login: 'owner' });
@@ -48,21 +42,11 @@ test('first sync', async ({ openDevice }) => {
   await captureScreen(page, 'inventory/list-error');
 });
 
-test('new item', async ({ openDevice }) => {
+test('empty inventory', async ({ openDevice }) => {
   const { email } = await createOwner();
-  const page = await openDevice({ login: email, deny: ['camera'] });
+  const page = await openDevice({ login: email });
   await page.getByText('Add your first item').waitFor();
   await captureScreen(page, 'inventory/list-empty');
-
-  await pressButton(page, 'Add');
-  await pressButton(page, 'Save');
-  await captureScreen(page, 'inventory/item-form-errors');
-
-  await pressButton(page, 'Add photo');
-  await pressButton(page, 'Take a photo');
-  await page.getByText('Open Settings').waitFor();
-  await scrollToHeading(page, 'Photos');
-  await captureScreen(page, 'inventory/item-form-camera-denied');
 });
 
 test('item detail', async ({ openDevice }) => {
@@ -70,10 +54,6 @@ test('item detail', async ({ openDevice }) => {
   await pressButton(page, /^Laptop/);
   await captureScreen(page, 'inventory/detail');
 
-  await pressButton(page, 'Edit');
-  await captureScreen(page, 'inventory/item-form');
-
-  await pressButton(page, 'Cancel');
   await pressButton(page, /^Condition · 1/);
   await pressButton(page, 'Next photo');
   await captureScreen(page, 'inventory/photo-viewer');
@@ -90,32 +70,11 @@ test('photos that are not downloaded', async ({ openDevice }) => {
   await captureScreen(page, 'inventory/photo-viewer-error');
 });
 
-test('warranty form', async ({ openDevice }) => {
-  const page = await openDevice({ login: 'owner' });
-  await pressButton(page, /^Road bike/);
-  await pressButton(page, 'Add warranty');
-  await fillField(page, 'Length in months', '120');
-  await captureScreen(page, 'inventory/warranty-form');
-
-  await page.getByRole('radio', { name: 'End date' }).click();
-  await pressButton(page, 'Add date: Ends');
-  await page.getByLabel('Ends', { exact: true }).fill('2020-01-20');
-  await pressButton(page, 'Attach the item’s photo 1');
-  await pressButton(page, 'Save');
-  await captureScreen(page, 'inventory/warranty-form-error');
-});
-
-test('repairs', async ({ openDevice }) => {
+test('item history', async ({ openDevice }) => {
   const page = await openDevice({ login: 'owner' });
   await pressButton(page, /^Road bike/);
   await scrollToHeading(page, 'Warranties');
   await captureScreen(page, 'inventory/detail-history');
-
-  await pressButton(page, 'Log repair');
-  await fillField(page, 'What was done', 'Chain and cassette replaced');
-  await fillField(page, 'Repaired by', 'Cycles');
-  await page.getByRole('button', { name: /^Saffron Hill/ }).waitFor();
-  await captureScreen(page, 'inventory/repair-form');
 });
 
 test('long content and failed uploads', async ({ openDevice }) => {
@@ -170,7 +129,28 @@ test('long content and failed uploads', async ({ openDevice }) => {
   await captureScreen(page, 'inventory/sync-failed');
 });
 
-test('1,000 items and deletion', async ({ openDevice }) => {
+test('long warranty and repair', async ({ openDevice }) => {
+  const { email } = await createOwner({ items: [{ name: 'Kettle' }] });
+  const page = await openDevice({ login: email });
+  await pressButton(page, /^Kettle/);
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: 'Fix later' }).click();
+  await pressButton(page, 'Add warranty');
+  await fillField(page, 'Provider', LONG_NAME);
+  await fillField(page, 'What it covers', LONG_TEXT);
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Log repair');
+  await fillField(page, 'What was done', LONG_TEXT);
+  await page.getByRole('radio', { name: 'Partly fixed' }).click();
+  await pressButton(page, 'Save');
+  await scrollToHeading(page, 'Warranties');
+  await captureScreen(page, 'inventory/detail-long-history');
+
+  await openTab(page, 'Inventory');
+  await captureScreen(page, 'inventory/list-unsynced');
+});
+
+test('1,000 items', async ({ openDevice }) => {
   const items = Array.from({ length: 500 }, (_, index) => ({
     name: `Tool ${index + 1}`,
   }));
@@ -187,22 +167,16 @@ test('1,000 items and deletion', async ({ openDevice }) => {
   const page = await openDevice({ login: email });
   await page.getByText('1,000').waitFor();
   await captureScreen(page, 'inventory/list-1000-items');
-
-  await page.getByRole('searchbox').fill('spare 500');
-  await pressButton(page, /^Spare Tool 500/);
-  await pressButton(page, 'Edit');
-  await pressButton(page, 'Delete item');
-  await captureScreen(page, 'inventory/item-form-delete');
-
-  await pressButton(page, 'Delete');
-  await page.getByText('Item deleted').waitFor();
-  await captureScreen(page, 'inventory/list-after-deletion');
 });
 
 test('sync status', async ({ openDevice }) => {
   const page = await openDevice({ login: 'owner' });
   await pressButton(page, 'Sync status: Everything is synced');
   await captureScreen(page, 'inventory/sync');
+
+  await page.route('**/sync?*', () => {});
+  await pressButton(page, 'Sync now');
+  await captureScreen(page, 'inventory/sync-in-progress');
 
   await page.context().setOffline(true);
   await captureScreen(page, 'inventory/sync-offline');

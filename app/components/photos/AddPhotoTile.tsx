@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
+    padding: spacing.xs,
     marginVertical: spacing.md,
     borderRadius: radii.tile,
   },

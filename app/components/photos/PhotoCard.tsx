@@ -4,8 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { PhotoReference } from '@app/data/photos';
 import type { PhotoFile } from '@app/domain/records';
-import { usePlatformServices } from '@app/platform';
-import { ButtonRow, Card, RowContainer, useSubmitLock } from '@app/ui';
+import { spacing } from '@app/theme';
+import {
+  ButtonRow,
+  Card,
+  RowContainer,
+  Text,
+  useOpenSettingsAction,
+  useSubmitLock,
+} from '@app/ui';
 
 import { AddPhotoTile } from './AddPhotoTile';
 import { PhotoStrip } from './PhotoStrip';
@@ -18,6 +25,8 @@ interface PhotoCardProps<Photo> extends Pick<
 > {
   title: string;
   footer?: string;
+  /** Shown beside the add button while there are no photos. */
+  placeholder?: string;
   /** Names the add button for screen readers. */
   addLabel?: string;
   photos: readonly Photo[];
@@ -30,6 +39,7 @@ interface PhotoCardProps<Photo> extends Pick<
 export function PhotoCard<Photo extends PhotoReference>({
   title,
   footer,
+  placeholder,
   addLabel,
   photos,
   onChange,
@@ -38,8 +48,8 @@ export function PhotoCard<Photo extends PhotoReference>({
   suggestedPhotos = [],
   children,
 }: PhotoCardProps<Photo>) {
-  const { t } = useTranslation(['photos', 'common']);
-  const { permissions } = usePlatformServices();
+  const { t } = useTranslation('photos');
+  const settingsAction = useOpenSettingsAction();
   const { addPhotos, addExistingPhoto, isAdding, notice } = useAddPhotos({
     remainingCount,
     limitMessage,
@@ -47,26 +57,39 @@ export function PhotoCard<Photo extends PhotoReference>({
   });
   // The cards of one form share a limit, so only one of them adds at a time.
   const isAnyCardAdding = useSubmitLock(isAdding);
+  // onAdd appends to the `photos` of the render in which picking started.
+  const canChangePhotos = !isAdding;
+  const hasPhotos = photos.length > 0;
 
-  // `photos` must not change while picked files are resized, because onAdd appends to it.
   return (
     <Card title={title} footer={footer} errors={[notice?.message]}>
       <RowContainer style={styles.row}>
-        <PhotoStrip
-          photos={photos}
-          canRemove={!isAdding}
-          onRemove={photoId =>
-            onChange(photos.filter(photo => photo.id !== photoId))
-          }
-        />
+        {hasPhotos && (
+          <PhotoStrip
+            photos={photos}
+            canRemove={canChangePhotos}
+            onRemove={photoId =>
+              onChange(photos.filter(photo => photo.id !== photoId))
+            }
+          />
+        )}
         <AddPhotoTile
           label={addLabel ?? t('addPhoto')}
           isBusy={isAdding}
           isDisabled={isAnyCardAdding}
           onPress={addPhotos}
         />
+        {!hasPhotos && (
+          <Text
+            variant="footnote"
+            color="secondaryText"
+            style={styles.placeholder}
+          >
+            {placeholder}
+          </Text>
+        )}
       </RowContainer>
-      {!isAdding && (
+      {canChangePhotos && (
         <SuggestedPhotos
           photos={suggestedPhotos}
           attachedPhotos={photos}
@@ -74,12 +97,7 @@ export function PhotoCard<Photo extends PhotoReference>({
         />
       )}
       {children}
-      {notice?.type === 'permission' && (
-        <ButtonRow
-          label={t('common:openSettings')}
-          onPress={() => permissions.openSettings()}
-        />
-      )}
+      {notice?.type === 'permission' && <ButtonRow {...settingsAction} />}
     </Card>
   );
 }
@@ -87,7 +105,10 @@ export function PhotoCard<Photo extends PhotoReference>({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'flex-start',
+    gap: spacing.xs,
     paddingVertical: 0,
   },
+  placeholder: { flex: 1, padding: spacing.sm },
 });

@@ -24,14 +24,14 @@ export function PhotoStrip({ photos, canRemove, onRemove }: PhotoStripProps) {
   const { t } = useTranslation('photos');
   const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollViewRef>(null);
+  const scrollToLastPhoto = () =>
+    scrollViewRef.current?.scrollToEnd({ animated: false });
 
   return (
     <HorizontalScrollView
       ref={scrollViewRef}
-
-      onContentSizeChange={() =>
-        scrollViewRef.current?.scrollToEnd({ animated: false })
-      }
+      onLayout={scrollToLastPhoto}
+      onContentSizeChange={scrollToLastPhoto}
       style={styles.strip}
     >
       {photos.map((photo, index) => (
@@ -66,7 +66,7 @@ export function PhotoStrip({ photos, canRemove, onRemove }: PhotoStripProps) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
-  cell: { paddingVertical: spacing.md, paddingRight: spacing.md },
+  cell: { paddingVertical: spacing.md, paddingRight: spacing.sm },
   thumbnail: {
     width: sizes.thumbnail,
     height: sizes.thumbnail,
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'flex-end',
-    padding: spacing.xs,
+    paddingTop: spacing.xs,
   },
   removeIcon: { padding: spacing.xs, borderWidth: 2, borderRadius: radii.pill },
 });

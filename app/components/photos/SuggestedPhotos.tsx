@@ -29,11 +29,11 @@ export function SuggestedPhotos({
   }
 
   return (
-    <RowContainer style={styles.spaced}>
+    <RowContainer style={styles.row}>
       <Text variant="label" color="secondaryText">
         {t('suggestedTitle')}
       </Text>
-      <HorizontalScrollView contentContainerStyle={styles.spaced}>
+      <HorizontalScrollView contentContainerStyle={styles.thumbnails}>
         {unattachedPhotos.map((photo, index) => (
           <Touchable
             key={photo.id}
@@ -53,6 +53,7 @@ export function SuggestedPhotos({
 }
 
 const styles = StyleSheet.create({
-  spaced: { gap: spacing.sm },
+  row: { gap: spacing.sm },
+  thumbnails: { gap: spacing.sm },
   thumbnail: { width: 52, height: 52, borderRadius: radii.tile },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '@app/data/hooks';
@@ -22,26 +22,32 @@ export function UploadRetryButton({ photoId }: { photoId: string }) {
     <Touchable
       aria-label={t('retryUploadLabel')}
       onPress={() => dispatch(retrySync())}
-      style={[styles.button, { backgroundColor: colors.scrim }]}
+      style={styles.target}
     >
-      <Icon name="alert-circle" color="onScrim" size={14} />
-      <Text variant="badge" color="onScrim" maxFontSizeMultiplier={1.5}>
-        {t('common:retry')}
-      </Text>
+      <View style={[styles.label, { backgroundColor: colors.notification }]}>
+        <Icon name="alert-circle" color="onAccent" size={14} />
+        <Text variant="badge" color="onAccent" maxFontSizeMultiplier={1.5}>
+          {t('common:retry')}
+        </Text>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
+  target: {
     position: 'absolute',
     left: 0,
     right: 0,
     bottom: 0,
     minHeight: sizes.touchTarget,
+    justifyContent: 'flex-end',
+  },
+  label: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    paddingVertical: spacing.xs,
   },
 });

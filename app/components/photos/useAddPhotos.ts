@@ -40,11 +40,14 @@ export function useAddPhotos({
   const [isAdding, setIsAdding] = useState(false);
   const [notice, setNotice] = useState<AddPhotosNotice | null>(null);
   const isAtLimit = remainingCount <= 0;
+  const isNoticeStale = notice?.type === 'limit' && !isAtLimit;
 
-  const runWithinLimit = (add: () => void) => {
-    setNotice(isAtLimit ? { type: 'limit', message: limitMessage } : null);
-    if (!isAtLimit) {
-      add();
+  const runWithinLimit = (callback: () => void) => {
+    if (isAtLimit) {
+      setNotice({ type: 'limit', message: limitMessage });
+    } else {
+      setNotice(null);
+      callback();
     }
   };
 
@@ -82,6 +85,6 @@ export function useAddPhotos({
     addPhotos: () => runWithinLimit(showSources),
     addExistingPhoto: photo => runWithinLimit(() => onAdd([photo])),
     isAdding,
-    notice: notice?.type === 'limit' && !isAtLimit ? null : notice,
+    notice: isNoticeStale ? null : notice,
   };
 }

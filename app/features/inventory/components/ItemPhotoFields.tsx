@@ -32,20 +32,23 @@ export function ItemPhotoFields({
   return (
     <>
       <PhotoCard
-        title={t('itemForm.conditionPhotos')}
-        photos={conditionField.value}
-        onChange={conditionField.onChange}
+        title={t('itemForm.receipts')}
+        placeholder={t('itemForm.receiptsPlaceholder')}
+        addLabel={t('itemForm.addReceipt')}
+        photos={receiptField.value}
+        onChange={receiptField.onChange}
         {...limitProps}
       />
       <PhotoCard
-        title={t('itemForm.receipts')}
-        addLabel={t('itemForm.addReceipt')}
-        footer={t('itemForm.photoCount', {
-          photoCount,
-          limit: MAX_ITEM_PHOTOS,
-        })}
-        photos={receiptField.value}
-        onChange={receiptField.onChange}
+        title={t('itemForm.conditionPhotos')}
+        placeholder={t('itemForm.conditionPhotosPlaceholder')}
+        footer={
+          photoCount > 0
+            ? t('itemForm.photoCount', { photoCount, limit: MAX_ITEM_PHOTOS })
+            : undefined
+        }
+        photos={conditionField.value}
+        onChange={conditionField.onChange}
         {...limitProps}
       />
     </>

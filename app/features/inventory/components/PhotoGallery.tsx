@@ -6,6 +6,7 @@ import type { LocalPhoto, PhotoKind } from '@app/domain/records';
 import { radii, spacing } from '@app/theme';
 import { Section, Touchable } from '@app/ui';
 
+import { sortPhotosByKind } from '../sortPhotosByKind';
 import { GalleryCaption } from './GalleryCaption';
 
 const KIND_ORDER: PhotoKind[] = ['condition', 'issue', 'receipt', 'repair'];
@@ -15,9 +16,7 @@ export function PhotoGallery({ photos }: { photos: readonly LocalPhoto[] }) {
   const openPhotoViewer = useOpenPhotoViewer();
   const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(windowWidth - 2 * spacing.lg);
-  const sortedPhotos = KIND_ORDER.flatMap(kind =>
-    photos.filter(photo => photo.kind === kind),
-  );
+  const sortedPhotos = sortPhotosByKind(photos, KIND_ORDER);
 
   const renderPage = (photo: LocalPhoto, index: number) => (
     <Touchable onPress={() => openPhotoViewer(sortedPhotos, index)}>

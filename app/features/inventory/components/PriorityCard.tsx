@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@app/api/errors';
@@ -21,14 +22,11 @@ export function PriorityCard({ item }: { item: Item }) {
   const warranties = useItemWarranties(item.id);
   const repairs = useItemRepairs(item.id);
   const reason = getFixReason({ item, warranties, repairs, today });
-
-  const handleChange = async (fixPriority: FixPriority) => {
-    try {
-      await dispatch(setFixPriority(item.id, fixPriority));
-    } catch (error) {
-      showSnackbar(getErrorMessage(error));
-    }
-  };
+  const { mutate: changePriority } = useMutation({
+    mutationFn: (fixPriority: FixPriority) =>
+      dispatch(setFixPriority(item.id, fixPriority)),
+    onError: error => showSnackbar(getErrorMessage(error)),
+  });
 
   return (
     <Card>
@@ -45,7 +43,7 @@ export function PriorityCard({ item }: { item: Item }) {
         label={t('field.fixPriority')}
         options={getPriorityOptions()}
         value={item.fixPriority}
-        onChange={handleChange}
+        onChange={changePriority}
       />
     </Card>
   );

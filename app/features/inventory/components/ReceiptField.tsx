@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoCard, SuggestedPhotos } from '@app/components/photos';
 import { MAX_ITEM_PHOTOS } from '@app/domain/limits';
-import type { LocalPhoto } from '@app/domain/records';
+import type { LocalPhoto, PhotoKind } from '@app/domain/records';
 
 import type { WarrantyFormControl } from '../forms/warrantyForm';
+import { sortPhotosByKind } from '../sortPhotosByKind';
+
+const KIND_ORDER: PhotoKind[] = ['receipt', 'condition', 'issue', 'repair'];
 
 interface ReceiptFieldProps {
   control: WarrantyFormControl;
@@ -21,6 +24,7 @@ export function ReceiptField({ control, itemPhotos }: ReceiptFieldProps) {
   return (
     <PhotoCard
       title={t('warrantyForm.receipt')}
+      placeholder={t('itemForm.receiptsPlaceholder')}
       addLabel={t('itemForm.addReceipt')}
       photos={field.value}
       onChange={field.onChange}
@@ -33,7 +37,7 @@ export function ReceiptField({ control, itemPhotos }: ReceiptFieldProps) {
     >
       {/* An existing photo replaces the receipt and does not count towards the limit. */}
       <SuggestedPhotos
-        photos={itemPhotos.filter(photo => photo.kind === 'receipt')}
+        photos={sortPhotosByKind(itemPhotos, KIND_ORDER)}
         attachedPhotos={field.value}
         onAttach={photo => field.onChange([photo])}
       />

@@ -2,8 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '@app/domain/dates';
-import { usePlatformServices } from '@app/platform';
-import { ButtonRow, Card, SwitchRow } from '@app/ui';
+import { ButtonRow, Card, SwitchRow, useOpenSettingsAction } from '@app/ui';
 
 import type { WarrantyFormControl } from '../forms/warrantyForm';
 import type { ReminderState } from '../hooks/useReminderState';
@@ -14,8 +13,8 @@ interface ReminderFieldProps {
 }
 
 export function ReminderField({ control, state }: ReminderFieldProps) {
-  const { t } = useTranslation(['inventory', 'common']);
-  const { permissions } = usePlatformServices();
+  const { t } = useTranslation('inventory');
+  const settingsAction = useOpenSettingsAction();
   const { field } = useController({ control, name: 'reminder' });
   const isAvailable = state.type !== 'lifetime' && state.type !== 'tooLate';
   const footer =
@@ -33,12 +32,7 @@ export function ReminderField({ control, state }: ReminderFieldProps) {
         onChange={field.onChange}
         isDisabled={!isAvailable}
       />
-      {state.type === 'blocked' && (
-        <ButtonRow
-          label={t('common:openSettings')}
-          onPress={() => permissions.openSettings()}
-        />
-      )}
+      {state.type === 'blocked' && <ButtonRow {...settingsAction} />}
     </Card>
   );
 }

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { translateErrorCode } from '@app/api/errors';
-import { useSyncFailures } from '@app/data/sync';
-import type { SyncFailure } from '@app/data/sync/selectors';
+import { type SyncFailure, useSyncFailures } from '@app/data/sync';
 import { Card, Row } from '@app/ui';
 
 // A rejected import can fail thousands of records, all for the same reason.

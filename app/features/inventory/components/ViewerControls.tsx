@@ -1,14 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getErrorMessage } from '@app/api/errors';
-import { useAppDispatch } from '@app/data/hooks';
-import { type PhotoReference, sharePhoto, usePhotoUri } from '@app/data/photos';
-import { usePlatformServices } from '@app/platform';
+import { type PhotoReference, usePhotoUri } from '@app/data/photos';
 import { spacing, useTheme } from '@app/theme';
-import { Button, Icon, IconButton, Text } from '@app/ui';
+import { Button, Icon, IconButton, Text, useAnnouncement } from '@app/ui';
+
+import { SharePhotoButton } from './SharePhotoButton';
 
 interface ViewerControlsProps {
   photo: PhotoReference;
@@ -28,19 +26,13 @@ export function ViewerControls({
 }: ViewerControlsProps) {
   const { t } = useTranslation(['inventory', 'common']);
   const { colors } = useTheme();
-  const { alerts } = usePlatformServices();
   const insets = useSafeAreaInsets();
-  const dispatch = useAppDispatch();
-  const { uri, isError, retry } = usePhotoUri(photo, 'full');
-  const sharing = useMutation({
-    mutationFn: () => dispatch(sharePhoto(photo)),
-    onError: error =>
-      alerts.show({
-        title: t('viewer.shareFailed'),
-        message: getErrorMessage(error),
-      }),
-    networkMode: 'always',
+  const { isError, retry } = usePhotoUri(photo, 'full');
+  const position = t('viewer.position', {
+    number: index + 1,
+    total: photoCount,
   });
+  useAnnouncement(isError ? t('viewer.loadFailed') : position);
 
   return (
     <View style={styles.overlay}>
@@ -57,16 +49,9 @@ export function ViewerControls({
           onPress={onClose}
         />
         <Text variant="headline" color="onScrim">
-          {t('viewer.position', { number: index + 1, total: photoCount })}
+          {position}
         </Text>
-        <IconButton
-          icon="export-variant"
-          color="onScrim"
-          label={t('viewer.share')}
-          isDisabled={!uri}
-          isBusy={sharing.isPending}
-          onPress={sharing.mutate}
-        />
+        <SharePhotoButton photo={photo} />
       </View>
       {isError && (
         <View style={styles.error}>
@@ -77,31 +62,29 @@ export function ViewerControls({
           <Button label={t('common:tryAgain')} onPress={retry} />
         </View>
       )}
-      <View
-        style={[
-          styles.toolbar,
-          { paddingBottom: insets.bottom, backgroundColor: colors.scrim },
-        ]}
-      >
-        {photoCount > 1 && (
-          <>
-            <IconButton
-              icon="chevron-left"
-              color="onScrim"
-              label={t('viewer.previous')}
-              isDisabled={index === 0}
-              onPress={() => onIndexChange(index - 1)}
-            />
-            <IconButton
-              icon="chevron-right"
-              color="onScrim"
-              label={t('viewer.next')}
-              isDisabled={index === photoCount - 1}
-              onPress={() => onIndexChange(index + 1)}
-            />
-          </>
-        )}
-      </View>
+      {photoCount > 1 && (
+        <View
+          style={[
+            styles.toolbar,
+            { paddingBottom: insets.bottom, backgroundColor: colors.scrim },
+          ]}
+        >
+          <IconButton
+            icon="chevron-left"
+            color="onScrim"
+            label={t('viewer.previous')}
+            isDisabled={index === 0}
+            onPress={() => onIndexChange(index - 1)}
+          />
+          <IconButton
+            icon="chevron-right"
+            color="onScrim"
+            label={t('viewer.next')}
+            isDisabled={index === photoCount - 1}
+            onPress={() => onIndexChange(index + 1)}
+          />
+        </View>
+      )}
     </View>
   );
 }

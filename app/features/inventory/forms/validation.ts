@@ -40,7 +40,7 @@ export function parseOptionalMoney(
   return 'error' in result
     ? reportIssue(
         context,
-        i18n.t(`inventory:moneyError.${result.error}`),
+        i18n.t(`inventory:moneyError.${result.error}`, { currency }),
         fieldName,
       )
     : result.amount;

@@ -27,40 +27,42 @@ const lengthMonthsSchema = z
   .transform(Number)
   .pipe(z.number().min(1).max(MAX_WARRANTY_MONTHS));
 
-export const termSchema = z
-  .object({
-    type: z.enum(TERM_TYPES),
-    startDate: z.string(),
-    endDate: z.string().nullable(),
-    lengthMonths: z.string(),
-  })
-  .transform(
-    ({ type, startDate, endDate, lengthMonths }, context): WarrantyTerm => {
-      if (type === 'lifetime') {
-        return { startDate, endDate: null, lengthMonths: null };
+const termFieldsSchema = z.object({
+  type: z.enum(TERM_TYPES),
+  startDate: z.string(),
+  endDate: z.string(),
+  lengthMonths: z.string(),
+});
+
+/** Validates only the fields that the term's `type` shows. */
+function parseTerm(
+  { type, startDate, endDate, lengthMonths }: z.infer<typeof termFieldsSchema>,
+  context: z.RefinementCtx,
+): WarrantyTerm {
+  switch (type) {
+    case 'length': {
+      const monthCount = lengthMonthsSchema.safeParse(lengthMonths).data;
+      if (monthCount === undefined) {
+        const message = t('lengthInvalid', { limit: MAX_WARRANTY_MONTHS });
+        return reportIssue(context, message, 'lengthMonths');
       }
-      if (type === 'length') {
-        const monthCount = lengthMonthsSchema.safeParse(lengthMonths).data;
-        return monthCount === undefined
-          ? reportIssue(
-              context,
-              t('lengthInvalid', { limit: MAX_WARRANTY_MONTHS }),
-              'lengthMonths',
-            )
-          : {
-              startDate,
-              endDate: addMonths(startDate, monthCount),
-              lengthMonths: monthCount,
-            };
+      return {
+        startDate,
+        endDate: addMonths(startDate, monthCount),
+        lengthMonths: monthCount,
+      };
+    }
+    case 'endDate':
+      if (endDate < startDate) {
+        return reportIssue(context, t('endBeforeStart'), 'endDate');
       }
-      if (endDate === null) {
-        return reportIssue(context, t('endDateRequired'), 'endDate');
-      }
-      return endDate < startDate
-        ? reportIssue(context, t('endBeforeStart'), 'endDate')
-        : { startDate, endDate, lengthMonths: null };
-    },
-  );
+      return { startDate, endDate, lengthMonths: null };
+    case 'lifetime':
+      return { startDate, endDate: null, lengthMonths: null };
+  }
+}
+
+export const termSchema = termFieldsSchema.transform(parseTerm);
 
 export const warrantyFormSchema = z.object({
   provider: createTextSchema(t('provider'), MAX_LINE_LENGTH),
@@ -89,13 +91,14 @@ export function getNewWarrantyFormValues(
   item: Item | undefined,
   today: CalendarDate,
 ): WarrantyFormValues {
+  const startDate = item?.purchaseDate ?? today;
   return {
     provider: item?.brand ?? '',
     coverage: '',
     term: {
       type: 'length',
-      startDate: item?.purchaseDate ?? today,
-      endDate: null,
+      startDate,
+      endDate: addMonths(startDate, DEFAULT_LENGTH_MONTHS),
       lengthMonths: String(DEFAULT_LENGTH_MONTHS),
     },
     receiptPhotos: [],
@@ -113,7 +116,9 @@ export function getWarrantyFormValues(
     term: {
       type: getTermType(warranty),
       startDate: warranty.startDate,
-      endDate: warranty.endDate,
+      endDate:
+        warranty.endDate ??
+        addMonths(warranty.startDate, DEFAULT_LENGTH_MONTHS),
       lengthMonths: String(warranty.lengthMonths ?? DEFAULT_LENGTH_MONTHS),
     },
     receiptPhotos: itemPhotos.filter(

@@ -6,7 +6,7 @@ import { queueActionSheetChoice } from '@test/actionSheet';
 import { createDeferredHandler } from '@test/deferredHandler';
 import { buildItem, buildWarranty } from '@test/factories/records';
 import { buildPullResponse } from '@test/factories/sync';
-import { createFakeApi, FakeApiError } from '@test/fakeApi';
+import { createFakeApi, respondWithError } from '@test/fakeApi';
 import { fillField, pressButton, pressControl } from '@test/interactions';
 import { renderScreen } from '@test/render';
 
@@ -72,11 +72,7 @@ describe('without items', () => {
 
   it('offers Try again when the first sync fails', async () => {
     const api = createFakeApi();
-    api.on(
-      'get',
-      '/sync',
-      () => new FakeApiError(500, 'server_error').response,
-    );
+    api.on('get', '/sync', respondWithError(500, 'server_error'));
 
     await renderScreen(InventoryScreen, { api, hasSynced: false });
 

@@ -30,7 +30,7 @@ function buildWarrantyEndingIn(dayCount: number) {
   return buildWarranty({ itemId, endDate: addDays(getToday(), dayCount) });
 }
 
-it('leaves empty fields out', async () => {
+it('omits empty fields', async () => {
   await renderDetail();
 
   expect(screen.getByText('Serial number')).toBeOnTheScreen();

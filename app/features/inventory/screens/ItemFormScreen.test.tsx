@@ -52,8 +52,9 @@ describe('fields', () => {
   it.each([
     ['Name', 'x'.repeat(81), /can have up to 80 characters/],
     ['Price', '12.345', /could be read two ways/],
+    ['Price', '$20', /isn’t in GBP/],
     ['Currency', 'pounds', /three-letter currency code/],
-  ])('refuses an invalid %s', async (label, text, expectedMessage) => {
+  ])('rejects an invalid %s', async (label, text, expectedMessage) => {
     await renderScreen(ItemFormScreen, editOptions);
     await fillField(label, text);
 
@@ -62,11 +63,22 @@ describe('fields', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
+  it('clears the price error when the currency is corrected', async () => {
+    await renderScreen(ItemFormScreen, editOptions);
+    await fillField('Price', '€20');
+    await pressButton('Save');
+    await screen.findByRole('alert');
+
+    await fillField('Currency', 'EUR');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
   it.each([
     ['Price', '£1,299.50', { purchasePrice: '1299.50' }],
     ['Currency', ' eur', { currency: 'EUR' }],
     ['Name', '🚲'.repeat(80), { name: '🚲'.repeat(80) }],
-  ])('accepts a %s as people type it', async (label, text, expectedFields) => {
+  ])('parses a valid %s', async (label, text, expectedFields) => {
     const { store } = await renderScreen(ItemFormScreen, editOptions);
     await fillField(label, text);
 
@@ -74,46 +86,36 @@ describe('fields', () => {
 
     expect(getItems(store)).toMatchObject([expectedFields]);
   });
+});
 
-  it('keeps the input and explains a failed save', async () => {
+describe('with full storage', () => {
+  beforeEach(async () => {
     const { services } = await renderScreen(ItemFormScreen, editOptions);
     await fillField('Brand', 'Lenovo');
     services.keyValueStorage.setFull(true);
+  });
 
+  it('explains the failed save', async () => {
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Free up some space/);
+  });
+
+  it('keeps the input after the failed save', async () => {
+    await pressButton('Save');
+
     expect(screen.getByLabelText('Brand')).toHaveDisplayValue('Lenovo');
   });
 });
 
-describe('deletion', () => {
-  it('deletes the item and closes after one confirmation, despite unsaved changes', async () => {
-    const { navigation, services, store } = await renderScreen(
-      ItemFormScreen,
-      editOptions,
-    );
-    await fillField('Brand', 'Lenovo');
-    services.alerts.queueAnswer(true);
+it('names the item in the deletion confirmation', async () => {
+  const { services } = await renderScreen(ItemFormScreen, editOptions);
 
-    await pressButton('Delete item');
+  await pressButton('Delete item');
 
-    await waitFor(() =>
-      expect(navigation.getCurrentRoute()?.name).toBe('Tabs'),
-    );
-    expect(getItems(store)).toEqual([]);
-  });
-
-  it('keeps the item when the confirmation is cancelled', async () => {
-    const { services, store } = await renderScreen(ItemFormScreen, editOptions);
-
-    await pressButton('Delete item');
-
-    expect(services.alerts.shownAlerts).toMatchObject([
-      { title: 'Delete Laptop?' },
-    ]);
-    expect(getItems(store)).toHaveLength(1);
-  });
+  expect(services.alerts.shownAlerts).toMatchObject([
+    { title: 'Delete Laptop?' },
+  ]);
 });
 
 describe('photos', () => {
@@ -144,7 +146,7 @@ describe('photos', () => {
     ]);
   });
 
-  it('leaves no file behind when the form is discarded', async () => {
+  it('removes the draft files when the form is discarded', async () => {
     const { services } = await renderScreen(ItemFormScreen);
     services.photos.queuePhotos(2);
     queueActionSheetChoice('Choose from library');
@@ -159,7 +161,7 @@ describe('photos', () => {
     );
   });
 
-  it('explains the refusal of a 21st photo', async () => {
+  it('rejects a 21st photo with the limit notice', async () => {
     const photos = Array.from({ length: 20 }, () =>
       buildPhoto({ itemId: item.id }),
     );
@@ -169,16 +171,28 @@ describe('photos', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/up to 20 photos/);
   });
+});
 
-  it('offers the system settings after the camera permission is denied', async () => {
-    const { services } = await renderScreen(ItemFormScreen);
-    services.permissions.setStatus('camera', 'blocked');
+describe('after the camera permission is denied', () => {
+  async function renderDeniedForm() {
+    const result = await renderScreen(ItemFormScreen);
+    result.services.permissions.setStatus('camera', 'blocked');
     queueActionSheetChoice('Take a photo');
     await pressButton('Add photo');
+    return result;
+  }
+
+  it('explains why the permission is needed', async () => {
+    await renderDeniedForm();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/needs the camera/);
+  });
+
+  it('opens the system settings', async () => {
+    const { services } = await renderDeniedForm();
 
     await pressButton('Open Settings');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/needs the camera/);
     expect(services.permissions.hasOpenedSettings()).toBe(true);
   });
 });

@@ -2,31 +2,32 @@ import { useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 
-import { getErrorMessage } from '@app/api/errors';
 import { useAppDispatch } from '@app/data/hooks';
 import { saveItem, useItem, useItemPhotos } from '@app/data/inventory';
 import { usePlatformServices } from '@app/platform';
 import type { ScreenProps } from '@app/routes';
-import { FormCard, FormScreen, TextField } from '@app/ui';
+import { FormCard, TextField } from '@app/ui';
 
 import { CategoryField } from '../components/CategoryField';
-import { DeleteRecordCard } from '../components/DeleteRecordCard';
-import { ItemDetailFields } from '../components/ItemDetailFields';
+import { ConditionFields } from '../components/ConditionFields';
 import { ItemPhotoFields } from '../components/ItemPhotoFields';
+import { ProductFields } from '../components/ProductFields';
+import { PurchaseFields } from '../components/PurchaseFields';
+import { RecordFormScreen } from '../components/RecordFormScreen';
 import {
   getItemFormValues,
   type ItemFormOutput,
   itemFormSchema,
 } from '../forms/itemForm';
+import { useRecordId } from '../hooks/useRecordId';
 
 export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
   const { itemId, newItemId } = route.params ?? {};
   const { t } = useTranslation('inventory');
   const { locale } = usePlatformServices();
   const dispatch = useAppDispatch();
-  const [id] = useState(() => itemId ?? newItemId ?? generateUuid());
+  const id = useRecordId(itemId ?? newItemId);
   const item = useItem(itemId);
   const itemPhotos = useItemPhotos(id);
   const [initialPhotos] = useState(() =>
@@ -43,12 +44,13 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
     dispatch(saveItem({ item: { ...fields, id }, photos, initialPhotos }));
 
   return (
-    <FormScreen
-      title={isEditing ? t('itemForm.editTitle') : t('itemForm.newTitle')}
+    <RecordFormScreen
+      type="item"
+      editedId={itemId}
+      isDeleted={isEditing && !item}
+      deleteTitle={t('itemForm.deleteTitle', { name: item?.name })}
       form={form}
       onSubmit={handleSubmit}
-      getErrorMessage={getErrorMessage}
-      shouldClose={isEditing && !item}
     >
       <FormCard control={control} fieldNames={['name']}>
         <TextField
@@ -60,27 +62,16 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
           enterKeyHint="done"
         />
       </FormCard>
-      <FormCard
-        control={control}
-        fieldNames={['category']}
-        title={t('field.category')}
-      >
-        <CategoryField control={control} />
-      </FormCard>
-      <ItemDetailFields control={control} />
+      <CategoryField control={control} />
       <ItemPhotoFields
         control={control}
         repairPhotoCount={
           itemPhotos.filter(photo => photo.repairId !== null).length
         }
       />
-      {item && (
-        <DeleteRecordCard
-          type="item"
-          id={item.id}
-          confirmationTitle={t('itemForm.deleteTitle', { name: item.name })}
-        />
-      )}
-    </FormScreen>
+      <ProductFields control={control} />
+      <PurchaseFields control={control} />
+      <ConditionFields control={control} />
+    </RecordFormScreen>
   );
 }

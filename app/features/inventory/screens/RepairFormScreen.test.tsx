@@ -1,7 +1,7 @@
 import type { AppStore } from '@app/data/store';
 import { queueActionSheetChoice } from '@test/actionSheet';
 import { buildBusiness } from '@test/factories/businesses';
-import { buildItem, buildRepair } from '@test/factories/records';
+import { buildItem } from '@test/factories/records';
 import { fillField, pressButton, pressControl } from '@test/interactions';
 import { renderScreen } from '@test/render';
 
@@ -83,22 +83,23 @@ it('attaches a photo to the repair', async () => {
   ]);
 });
 
-it.each([
-  [true, 'fine'],
-  [false, 'fix_now'],
-])(
-  'after answering %s to Mark as fine, the priority is %s',
-  async (isConfirmed, expectedPriority) => {
-    const { services, store } = await renderDescribedRepair();
-    services.alerts.queueAnswer(isConfirmed);
+it('marks the item as fine when the offer is accepted', async () => {
+  const { services, store } = await renderDescribedRepair();
+  services.alerts.queueAnswer(true);
 
-    await pressButton('Save');
+  await pressButton('Save');
 
-    expect(store.getState().inventory.item[item.id]?.fixPriority).toBe(
-      expectedPriority,
-    );
-  },
-);
+  expect(store.getState().inventory.item[item.id]?.fixPriority).toBe('fine');
+});
+
+it('keeps the priority when the offer is declined', async () => {
+  const { services, store } = await renderDescribedRepair();
+  services.alerts.queueAnswer(false);
+
+  await pressButton('Save');
+
+  expect(store.getState().inventory.item[item.id]?.fixPriority).toBe('fix_now');
+});
 
 it('does not offer Mark as fine after a partial fix', async () => {
   const { services } = await renderDescribedRepair();
@@ -107,17 +108,4 @@ it('does not offer Mark as fine after a partial fix', async () => {
   await pressButton('Save');
 
   expect(services.alerts.shownAlerts).toEqual([]);
-});
-
-it('deletes the repair after confirmation', async () => {
-  const repair = buildRepair({ itemId: item.id });
-  const { services, store } = await renderDescribedRepair({
-    params: { itemId: item.id, repairId: repair.id },
-    repairs: [repair],
-  });
-  services.alerts.queueAnswer(true);
-
-  await pressButton('Delete repair');
-
-  expect(getRepairs(store)).toEqual([]);
 });

@@ -2,9 +2,7 @@ import { useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 
-import { getErrorMessage } from '@app/api/errors';
 import { PhotoCard } from '@app/components/photos';
 import { useAppDispatch, useToday } from '@app/data/hooks';
 import {
@@ -14,25 +12,20 @@ import {
   useRepair,
 } from '@app/data/inventory';
 import { MAX_ITEM_PHOTOS } from '@app/domain/limits';
-import { REPAIR_OUTCOMES } from '@app/domain/records';
 import { usePlatformServices } from '@app/platform';
 import type { ScreenProps } from '@app/routes';
-import {
-  DateField,
-  FormCard,
-  FormScreen,
-  SegmentedField,
-  TextField,
-} from '@app/ui';
+import { DateField, FormCard, TextField } from '@app/ui';
 
 import { BusinessField } from '../components/BusinessField';
-import { DeleteRecordCard } from '../components/DeleteRecordCard';
+import { OutcomeFields } from '../components/OutcomeFields';
+import { RecordFormScreen } from '../components/RecordFormScreen';
 import {
   createRepairFormSchema,
   getRepairFormValues,
   type RepairFormOutput,
 } from '../forms/repairForm';
 import { useMarkFineOffer } from '../hooks/useMarkFineOffer';
+import { useRecordId } from '../hooks/useRecordId';
 
 export function RepairFormScreen({ route }: ScreenProps<'RepairForm'>) {
   const { itemId, repairId, business } = route.params;
@@ -44,7 +37,7 @@ export function RepairFormScreen({ route }: ScreenProps<'RepairForm'>) {
   const item = useItem(itemId);
   const repair = useRepair(repairId);
   const itemPhotos = useItemPhotos(itemId);
-  const [id] = useState(() => repairId ?? generateUuid());
+  const id = useRecordId(repairId);
   const [initialPhotos] = useState(() =>
     itemPhotos.filter(photo => photo.repairId === id),
   );
@@ -68,18 +61,21 @@ export function RepairFormScreen({ route }: ScreenProps<'RepairForm'>) {
     await dispatch(
       saveRepair({ repair: { ...fields, id, itemId }, photos, initialPhotos }),
     );
-    if (item && fields.outcome === 'fixed' && repair?.outcome !== 'fixed') {
+    const isNewlyFixed =
+      fields.outcome === 'fixed' && repair?.outcome !== 'fixed';
+    if (item && isNewlyFixed) {
       await offerToMarkFine(item);
     }
   };
 
   return (
-    <FormScreen
-      title={isEditing ? t('repairForm.editTitle') : t('repairForm.newTitle')}
+    <RecordFormScreen
+      type="repair"
+      editedId={repairId}
+      isDeleted={isEditing ? !repair : !item}
+      deleteTitle={t('repairForm.deleteTitle')}
       form={form}
       onSubmit={handleSubmit}
-      getErrorMessage={getErrorMessage}
-      shouldClose={isEditing ? !repair : !item}
     >
       <FormCard
         control={control}
@@ -97,32 +93,10 @@ export function RepairFormScreen({ route }: ScreenProps<'RepairForm'>) {
         <DateField control={control} name="date" label={t('repairForm.date')} />
       </FormCard>
       <BusinessField control={control} />
-      <FormCard
-        control={control}
-        fieldNames={['cost']}
-        title={t('repairForm.outcome')}
-        footer={t('repairForm.costFooter')}
-      >
-        <SegmentedField
-          control={control}
-          name="outcome"
-          label={t('repairForm.outcome')}
-          options={REPAIR_OUTCOMES.map(value => ({
-            value,
-            label: t(`outcome.${value}`),
-          }))}
-        />
-        <TextField
-          control={control}
-          name="cost"
-          label={t('repairForm.cost', { currency })}
-          placeholder={t('itemForm.optional')}
-          inputMode="decimal"
-          enterKeyHint="done"
-        />
-      </FormCard>
+      <OutcomeFields control={control} currency={currency} />
       <PhotoCard
         title={t('repairForm.photos')}
+        placeholder={t('repairForm.photosPlaceholder')}
         photos={photosField.value}
         onChange={photosField.onChange}
         remainingCount={
@@ -130,13 +104,6 @@ export function RepairFormScreen({ route }: ScreenProps<'RepairForm'>) {
         }
         limitMessage={t('photoLimit', { limit: MAX_ITEM_PHOTOS })}
       />
-      {repair && (
-        <DeleteRecordCard
-          type="repair"
-          id={repair.id}
-          confirmationTitle={t('repairForm.deleteTitle')}
-        />
-      )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

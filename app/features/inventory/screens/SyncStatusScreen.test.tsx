@@ -11,7 +11,7 @@ const failedItem = buildItem({
   syncErrorCode: 'record_limit_exceeded',
 });
 
-it('counts the changes that wait for a connection', async () => {
+it('counts the pending changes', async () => {
   const items = [
     buildItem({ syncState: 'local' }),
     buildItem({ syncState: 'local' }),
@@ -20,8 +20,14 @@ it('counts the changes that wait for a connection', async () => {
 
   await renderScreen(SyncStatusScreen, { items, isOnline: false });
 
-  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
   expect(screen.getByText('2')).toBeOnTheScreen();
+});
+
+it('disables Sync now while offline', async () => {
+  await renderScreen(SyncStatusScreen, { isOnline: false });
+
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Sync now' })).toBeDisabled();
 });
 
 it('names a rejected record and the reason', async () => {

@@ -8,10 +8,9 @@ import {
   Button,
   Card,
   HeaderButton,
-  Illustration,
+  Introduction,
   ScrollScreen,
   Section,
-  Text,
   useAnnouncement,
   ValueRow,
 } from '@app/ui';
@@ -35,19 +34,18 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
         <HeaderButton label={t('common:close')} onPress={navigation.goBack} />
       }
     >
-      <Section>
-        <Illustration icons={[SYNC_SUMMARY_ICONS[summary]]} />
-        <Text role="heading" variant="title" isCentered>
-          {t(`sync.summary.${summary}`)}
-        </Text>
-        <Text variant="callout" color="secondaryText" isCentered>
-          {t(`sync.explanation.${summary}`)}
-        </Text>
-      </Section>
+      <Introduction
+        icons={[SYNC_SUMMARY_ICONS[summary]]}
+        title={t(`sync.summary.${summary}`)}
+        message={t(`sync.explanation.${summary}`)}
+      />
       <Card
         errors={[hasFailed && errorCode ? translateErrorCode(errorCode) : null]}
       >
-        <ValueRow label={t('sync.pendingCount')} value={String(pendingCount)} />
+        <ValueRow
+          label={t('sync.pendingCount')}
+          value={pendingCount.toLocaleString('en-GB')}
+        />
         <ValueRow
           label={t('sync.lastSync')}
           value={lastSyncedAt ? formatSyncTime(lastSyncedAt) : t('sync.never')}

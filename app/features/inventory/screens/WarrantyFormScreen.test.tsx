@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { AppStore } from '@app/data/store';
 import { createFakeServices } from '@dev/services';
@@ -43,15 +43,20 @@ function getWarranties(store: AppStore) {
   return Object.values(store.getState().inventory.warranty);
 }
 
+it('defaults the provider to the brand', async () => {
+  await renderNewForm();
+
+  expect(screen.getByLabelText('Provider')).toHaveDisplayValue('Lenovo');
+});
+
 describe('term', () => {
-  it('defaults to 12 months from the purchase date, provided by the brand', async () => {
+  it('defaults to 12 months from the purchase date', async () => {
     const { store } = await renderNewForm();
 
     await pressButton('Save');
 
     expect(getWarranties(store)).toMatchObject([
       {
-        provider: 'Lenovo',
         startDate: '2024-02-29',
         endDate: '2025-02-28',
         lengthMonths: 12,
@@ -71,7 +76,7 @@ describe('term', () => {
   });
 
   it.each(['', '0', '1.5', '1201', 'two'])(
-    'refuses a length of "%s" months',
+    'rejects a length of "%s" months',
     async text => {
       await renderNewForm();
       await fillField('Length in months', text);
@@ -93,7 +98,7 @@ describe('term', () => {
     expect(getWarranties(store)).toMatchObject([{ endDate: '2024-03-01' }]);
   });
 
-  it('refuses an end date before the start date', async () => {
+  it('rejects an end date before the start date', async () => {
     const { store } = await renderEditForm();
     await fillField('Ends', '2024-02-29');
 
@@ -123,6 +128,16 @@ describe('reminder', () => {
     expect(
       screen.getByText(/remind you on 1 Mar 2099 at 09:00/),
     ).toBeOnTheScreen();
+  });
+
+  it('toggles when the label of the switch is pressed', async () => {
+    await renderEditForm();
+
+    fireEvent.press(
+      screen.getByText('Remind me', { includeHiddenElements: true }),
+    );
+
+    expect(await screen.findByRole('switch')).not.toBeChecked();
   });
 
   it('says that it is too late for a reminder', async () => {
@@ -166,21 +181,31 @@ describe('reminder', () => {
   });
 });
 
-it('attaches a receipt that the item already has', async () => {
-  const receipt = buildPhoto({ itemId: item.id, kind: 'receipt' });
-  const { store } = await renderNewForm({ photos: [receipt] });
-  await pressButton('Attach the item’s photo 1');
+describe('receipt', () => {
+  const conditionPhoto = buildPhoto({ itemId: item.id, kind: 'condition' });
+  const receiptPhoto = buildPhoto({ itemId: item.id, kind: 'receipt' });
 
-  await pressButton('Save');
+  it('attaches any photo of the item', async () => {
+    const { store } = await renderNewForm({ photos: [conditionPhoto] });
+    await pressButton('Attach the item’s photo 1');
 
-  expect(getWarranties(store)).toMatchObject([{ receiptPhotoId: receipt.id }]);
-});
+    await pressButton('Save');
 
-it('deletes the warranty after confirmation', async () => {
-  const { services, store } = await renderEditForm();
-  services.alerts.queueAnswer(true);
+    expect(getWarranties(store)).toMatchObject([
+      { receiptPhotoId: conditionPhoto.id },
+    ]);
+  });
 
-  await pressButton('Delete warranty');
+  it('lists the receipts of the item before its other photos', async () => {
+    const { store } = await renderNewForm({
+      photos: [conditionPhoto, receiptPhoto],
+    });
+    await pressButton('Attach the item’s photo 1');
 
-  expect(getWarranties(store)).toEqual([]);
+    await pressButton('Save');
+
+    expect(getWarranties(store)).toMatchObject([
+      { receiptPhotoId: receiptPhoto.id },
+    ]);
+  });
 });

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@app/api/errors';
 import { useAppDispatch, useToday } from '@app/data/hooks';
 import {
   saveWarranty,
@@ -10,12 +9,12 @@ import {
   useItemPhotos,
   useWarranty,
 } from '@app/data/inventory';
-import { requestReminderPermission } from '@app/data/reminders';
+import { requestNotificationPermission } from '@app/data/permissions';
 import type { ScreenProps } from '@app/routes';
-import { FormCard, FormScreen, TextField, useSnackbar } from '@app/ui';
+import { FormCard, TextField, useSnackbar } from '@app/ui';
 
-import { DeleteRecordCard } from '../components/DeleteRecordCard';
 import { ReceiptField } from '../components/ReceiptField';
+import { RecordFormScreen } from '../components/RecordFormScreen';
 import { ReminderField } from '../components/ReminderField';
 import { WarrantyTermFields } from '../components/WarrantyTermFields';
 import {
@@ -24,6 +23,7 @@ import {
   type WarrantyFormOutput,
   warrantyFormSchema,
 } from '../forms/warrantyForm';
+import { useRecordId } from '../hooks/useRecordId';
 import { useReminderState } from '../hooks/useReminderState';
 
 export function WarrantyFormScreen({ route }: ScreenProps<'WarrantyForm'>) {
@@ -35,6 +35,7 @@ export function WarrantyFormScreen({ route }: ScreenProps<'WarrantyForm'>) {
   const item = useItem(itemId);
   const itemPhotos = useItemPhotos(itemId);
   const warranty = useWarranty(warrantyId);
+  const id = useRecordId(warrantyId);
   const form = useForm({
     resolver: zodResolver(warrantyFormSchema),
     defaultValues: warranty
@@ -52,12 +53,12 @@ export function WarrantyFormScreen({ route }: ScreenProps<'WarrantyForm'>) {
   }: WarrantyFormOutput) => {
     await dispatch(
       saveWarranty({
-        warranty: { ...fields, ...term, id: warrantyId, itemId },
+        warranty: { ...fields, ...term, id, itemId },
         receiptPhoto: receiptPhotos[0] ?? null,
       }),
     );
     if (reminderState.type === 'scheduled') {
-      const isGranted = await dispatch(requestReminderPermission());
+      const isGranted = await dispatch(requestNotificationPermission());
       if (!isGranted) {
         showSnackbar(t('savedWithoutReminder'));
       }
@@ -65,12 +66,13 @@ export function WarrantyFormScreen({ route }: ScreenProps<'WarrantyForm'>) {
   };
 
   return (
-    <FormScreen
-      title={isEditing ? t('editTitle') : t('newTitle')}
+    <RecordFormScreen
+      type="warranty"
+      editedId={warrantyId}
+      isDeleted={isEditing ? !warranty : !item}
+      deleteTitle={t('deleteTitle')}
       form={form}
       onSubmit={handleSubmit}
-      getErrorMessage={getErrorMessage}
-      shouldClose={isEditing ? !warranty : !item}
     >
       <FormCard control={control} fieldNames={['provider', 'coverage']}>
         <TextField
@@ -92,13 +94,6 @@ export function WarrantyFormScreen({ route }: ScreenProps<'WarrantyForm'>) {
       <WarrantyTermFields control={control} />
       <ReceiptField control={control} itemPhotos={itemPhotos} />
       <ReminderField control={control} state={reminderState} />
-      {warranty && (
-        <DeleteRecordCard
-          type="warranty"
-          id={warranty.id}
-          confirmationTitle={t('deleteTitle')}
-        />
-      )}
-    </FormScreen>
+    </RecordFormScreen>
   );
 }

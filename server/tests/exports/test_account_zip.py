@@ -4,10 +4,8 @@ from zipfile import ZipFile
 
 import pytest
 
-from fixfolio.accounts.models import Role
 from fixfolio.exports import account_reader
 from fixfolio.photos.storage import PhotoStorage
-from tests.factories.businesses import create_business
 from tests.factories.inventory import (
     build_item,
     build_photo,
@@ -15,19 +13,8 @@ from tests.factories.inventory import (
     build_warranty,
     push_changes,
 )
-from tests.factories.messaging import create_message, create_thread
+from tests.factories.messaging import create_message
 from tests.factories.photos import upload_photo
-
-
-@pytest.fixture
-async def staff(db, create_account):
-    business = await create_business(db)
-    return await create_account(role=Role.BUSINESS, business_id=business.id)
-
-
-@pytest.fixture
-async def thread_id(db, owner, staff):
-    return await create_thread(db, owner.user, staff.user.business_id)
 
 
 async def export_archive(client):

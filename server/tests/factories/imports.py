@@ -12,9 +12,14 @@ def build_item_rows(row_count):
     header = ["Name", "Category", "Brand", "Serial", "Purchase date", "Price", "Warranty", "Notes"]
     rows = [
         [
-            *(f"Road bike {index}", "Bikes", "Ribble", f"SN{index}"),
-            *(date(2015, 1, 1) + timedelta(days=index % 3650), index + 0.25),
-            *("2 years", "Rear wheel slightly out of true"),
+            f"Road bike {index}",
+            "Bikes",
+            "Ribble",
+            f"SN{index}",
+            date(2015, 1, 1) + timedelta(days=index % 3650),
+            index + 0.25,
+            "2 years",
+            "Rear wheel slightly out of true",
         ]
         for index in range(row_count)
     ]
@@ -27,7 +32,7 @@ def preview_file(content, **options):
 
 def preview_rows(*rows, **options):
     """Preview a CSV file of `rows`, each a dictionary by column label."""
-    return preview_file(build_csv([rows[0], *(row.values() for row in rows)]), **options)
+    return preview_file(build_csv([rows[0].keys(), *(row.values() for row in rows)]), **options)
 
 
 def preview_column(label, values, **options):

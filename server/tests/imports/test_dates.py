@@ -22,6 +22,7 @@ def read_dates(texts, **options):
         "Friday, 1st March 2024",
         "March 1, 2024 9:30 AM",
         "45352",
+        "1709285400",
     ],
 )
 def test_unambiguous_format_is_read(text):
@@ -53,6 +54,13 @@ def test_ambiguous_column_without_date_order_raises_an_error_that_names_a_value(
         read_dates(["2024-03-21", "01/02/2024"])
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"), [("21/06/49", "2049-06-21"), ("21/06/65", "1965-06-21")]
+)
+def test_two_digit_year_is_between_1950_and_2049(text, expected):
+    assert read_dates([text]) == [expected]
+
+
 def test_date_with_equal_day_and_month_is_not_ambiguous():
     assert read_dates(["03/03/2024"]) == ["2024-03-03"]
 
@@ -63,7 +71,9 @@ def test_ambiguous_value_in_a_column_of_both_orders_is_reported():
     assert [(error.row, error.code) for error in preview.row_errors] == [(4, "ambiguous_date")]
 
 
-@pytest.mark.parametrize("text", ["31/02/2024", "March 2024", "2024", "last spring", "1 Mar"])
+@pytest.mark.parametrize(
+    "text", ["31/02/2024", "March 2024", "2024", "last spring", "1 Mar", "21/03/0224"]
+)
 def test_invalid_or_incomplete_date_is_reported(text):
     assert get_error_codes(preview_column("Purchase date", [text])) == ["invalid_date"]
 

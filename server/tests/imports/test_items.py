@@ -48,7 +48,7 @@ def test_unreadable_value_is_reported_with_its_row_and_column():
     ]
 
 
-def test_row_with_an_error_is_left_out():
+def test_row_with_an_error_is_omitted():
     preview = preview_rows({"Name": "Laptop", "Cost": "abc"}, {"Name": "Phone", "Cost": "20"})
 
     assert [item.name for item in preview.items] == ["Phone"]
@@ -60,6 +60,7 @@ def test_row_with_an_error_is_left_out():
         ({"Name": "", "Brand": "Ribble"}, "missing_name"),
         ({"Name": "x" * 81}, "text_too_long"),
         ({"Name": "Bike", "Notes": "x" * 2001}, "text_too_long"),
+        ({"Name": "Bike", "Condition": "Good", "Notes": "x" * 2000}, "text_too_long"),
         ({"Name": "Bi\0ke"}, "invalid_value"),
         ({"Name": "Bike", "Fix priority": "urgent"}, "invalid_value"),
         ({"Name": "Phone", "Serial": "3.52099E+14"}, "rounded_number"),
@@ -73,20 +74,39 @@ def test_row_shifted_by_an_unquoted_comma_is_reported():
     assert get_error_codes(preview_file(b"Name,Price\nLaptop,1,299\n")) == ["extra_cells"]
 
 
-def test_total_row_is_not_an_item():
-    preview = preview_rows({"Name": "Phone", "Cost": "20"}, {"Name": "TOTAL:", "Cost": "20"})
+def test_number_cell_with_more_digits_than_a_spreadsheet_keeps_is_reported():
+    content = build_xlsx(Items=[["Name", "Serial"], ["Phone", 1234567890123456789]])
 
-    assert [item.name for item in preview.items] == ["Phone"]
+    assert get_error_codes(preview_file(content)) == ["rounded_number"]
 
 
-def test_repeated_preview_has_the_same_import_key_and_a_new_id():
+@pytest.mark.parametrize("name", ["TOTAL:", "Subtotal", "Kitchen total", "Total value"])
+def test_total_row_is_not_an_item(name):
+    preview = preview_rows({"Name": "Total Gym", "Cost": "20"}, {"Name": name, "Cost": "20"})
+
+    assert [item.name for item in preview.items] == ["Total Gym"]
+
+
+@pytest.mark.parametrize(("label", "text"), [("Item", "1"), ("Item #", "A-17")])
+def test_description_is_the_name_of_a_numbered_item(label, text):
+    assert preview_rows({label: text, "Description": "Road bike"}).items[0].name == "Road bike"
+
+
+def test_repeated_preview_has_the_same_import_key():
     [first] = preview_rows({"Name": "Bike"}).items
     [second] = preview_rows({"Name": "Bike"}).items
 
-    assert (second.import_key == first.import_key, second.id == first.id) == (True, False)
+    assert second.import_key == first.import_key
 
 
-def test_import_key_survives_an_inserted_row_and_a_corrected_price():
+def test_repeated_preview_has_a_new_id():
+    [first] = preview_rows({"Name": "Bike"}).items
+    [second] = preview_rows({"Name": "Bike"}).items
+
+    assert second.id != first.id
+
+
+def test_import_key_does_not_depend_on_row_number_or_price():
     before = preview_rows({"Name": "Bike", "Price": "90"})
     after = preview_rows({"Name": "Phone", "Price": "20"}, {"Name": "Bike", "Price": "900"})
 

@@ -45,13 +45,15 @@ def test_number_cell_is_never_ambiguous():
     assert preview.items[0].purchase_price == "1.299"
 
 
-def test_computed_number_cell_is_rounded_to_two_digits():
+def test_computed_number_cell_is_rounded_to_two_decimal_places():
     preview = preview_file(build_xlsx(Items=[["Name", "Price"], ["Cable", 200 / 3]]))
 
     assert preview.items[0].purchase_price == "66.67"
 
 
-@pytest.mark.parametrize("text", ["abc", "£", "-5", "NaN", "about 20", "1,2,3", "50p", "9" * 13])
+@pytest.mark.parametrize(
+    "text", ["abc", "£", "-5", "NaN", "about 20", "1,2,3", "50p", "20 RRP", "9" * 13]
+)
 def test_unreadable_amount_is_reported(text):
     assert get_error_codes(preview_column("Price", [text])) == ["invalid_price"]
 
@@ -63,6 +65,9 @@ def test_unreadable_amount_is_reported(text):
         ({"Price": "€5"}, "EUR"),
         ({"Price": "$5"}, "USD"),
         ({"Price": "$5", "Currency": "aud"}, "AUD"),
+        ({"Price": "A$ 5"}, "AUD"),
+        ({"Price": "5", "Currency": "ISK"}, "ISK"),
+        ({"Price in EUR": "5"}, "EUR"),
         ({"Price (EUR)": "5"}, "EUR"),
         ({"Price (inc VAT)": "5"}, "GBP"),
     ],
@@ -71,7 +76,7 @@ def test_currency_comes_from_the_file_before_the_default(cells, expected):
     assert preview_rows({"Name": "Cable", **cells}).items[0].currency == expected
 
 
-@pytest.mark.parametrize(("price", "currency"), [("€5", "GBP"), ("5", "pounds")])
+@pytest.mark.parametrize(("price", "currency"), [("€5", "GBP"), ("5", "pounds"), ("5", "yen")])
 def test_conflicting_or_unknown_currency_is_reported(price, currency):
     preview = preview_rows({"Name": "Cable", "Price": price, "Currency": currency})
 

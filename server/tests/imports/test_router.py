@@ -39,7 +39,7 @@ async def test_date_order_field_resolves_ambiguous_dates(owner):
         pytest.param(b"Name\n" + b"Bike\n" * 20_001, (413, "too_many_rows"), id="too-many-rows"),
     ],
 )
-async def test_unusable_file_is_refused_with_its_reason(owner, content, expected):
+async def test_invalid_file_returns_its_error_code(owner, content, expected):
     assert get_error(await post_import(owner.client, content)) == expected
 
 

@@ -13,7 +13,6 @@ class Column(StrEnum):
     MODEL_NAME = auto()
     SERIAL_NUMBER = auto()
     PRICE = auto()
-    HOMEBOX_PRICE = auto()
     CURRENCY = auto()
     STORE = auto()
     DESCRIPTION = auto()
@@ -32,6 +31,7 @@ class Column(StrEnum):
 
 
 DATE_COLUMNS = (Column.PURCHASE_DATE, Column.WARRANTY_START, Column.WARRANTY_END)
+WARRANTY_LENGTH_COLUMNS = (Column.WARRANTY_YEARS, Column.WARRANTY_LENGTH, Column.WARRANTY_DAYS)
 
 # Names are in order of preference. Matching ignores case, spacing and punctuation.
 _COLUMN_NAMES = {
@@ -52,10 +52,11 @@ _COLUMN_NAMES = {
     Column.MODEL_NAME: "model, model name, make and model, make/model",
     Column.SERIAL_NUMBER: "serial number, HB.serial_number, serial no, serial, S/N, IMEI",
     Column.PRICE: (
-        "purchase price, purchase cost, price paid, amount paid, price, cost, paid, amount, "
-        "price GBP, price EUR, price USD, cost GBP, cost EUR, cost USD"
+        "purchase price, HB.purchase_price, purchased price, purchase cost, price paid, "
+        "amount paid, original price, original cost, price, cost, unit price, price GBP, "
+        "price EUR, price USD, price in GBP, price in EUR, price in USD, cost GBP, cost EUR, "
+        "cost USD, paid, amount"
     ),
-    Column.HOMEBOX_PRICE: "HB.purchase_price, purchased price",
     Column.CURRENCY: "currency, purchase price currency, currency code",
     Column.STORE: (
         "store, shop, retailer, vendor, supplier, seller, HB.purchase_from, purchase from, "
@@ -71,16 +72,17 @@ _COLUMN_NAMES = {
     Column.WARRANTY_END: (
         "warranty end, warranty end date, warranty ends, warranty expires, HB.warranty_expires, "
         "warranty expiry, warranty expiry date, warranty expiration, warranty expiration date, "
-        "warranty until, guarantee ends, guarantee expires, guarantee until, expiration date"
+        "warranty until, guarantee ends, guarantee expires, guarantee until, expiration date, "
+        "expires"
     ),
     Column.WARRANTY_IS_LIFETIME: "lifetime warranty, HB.lifetime_warranty, is lifetime",
     Column.WARRANTY_REMINDER: "warranty reminder",
-    Column.WARRANTY_YEARS: "warranty years, warranty duration years",
+    Column.WARRANTY_YEARS: "warranty years, warranty yrs, warranty duration years, guarantee years",
     Column.WARRANTY_DAYS: "warranty days, warranty duration days",
     Column.WARRANTY_LENGTH: (
         "warranty months, warranty duration months, warranty length, warranty period, "
-        "warranty duration, warranty, guarantee"
+        "warranty duration, guarantee months, warranty, guarantee"
     ),
 }
 
-HEADER_ALIASES = {column: names.split(", ") for column, names in _COLUMN_NAMES.items()}
+COLUMN_ALIASES = {column: names.split(", ") for column, names in _COLUMN_NAMES.items()}

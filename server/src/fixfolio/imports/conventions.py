@@ -1,6 +1,7 @@
-"""Chooses among the readings of a value, such as the two dates that `01/02/2024` can be.
+"""Resolves a value that depends on a convention: a date order or a decimal separator.
 
-A value's readings map each convention under which it is valid to its result under that one.
+A value's candidates map each convention under which it is valid to the result. `01/02/2024` has
+two candidates, and `13/02/2024` has one, which shows the convention of its column.
 """
 
 from collections.abc import Iterable, Mapping
@@ -10,25 +11,25 @@ ConventionT = TypeVar("ConventionT")
 ValueT = TypeVar("ValueT")
 
 
-def is_ambiguous(readings: Mapping[ConventionT, ValueT]) -> bool:
-    return len(set(readings.values())) > 1
+def is_ambiguous(candidates: Mapping[ConventionT, ValueT]) -> bool:
+    return len(set(candidates.values())) > 1
 
 
-def find_required_conventions(
-    column_readings: Iterable[Mapping[ConventionT, ValueT]],
+def detect_conventions(
+    column_candidates: Iterable[Mapping[ConventionT, ValueT]],
 ) -> set[ConventionT]:
     """Return each convention that is the only valid one for some value of the column."""
-    return {next(iter(readings)) for readings in column_readings if len(readings) == 1}
+    return {next(iter(candidates)) for candidates in column_candidates if len(candidates) == 1}
 
 
-def get_sole_convention(conventions: set[ConventionT]) -> ConventionT | None:
+def find_single_convention(conventions: set[ConventionT]) -> ConventionT | None:
     return next(iter(conventions)) if len(conventions) == 1 else None
 
 
-def choose_reading(
-    readings: Mapping[ConventionT, ValueT], convention: ConventionT | None
+def select_candidate(
+    candidates: Mapping[ConventionT, ValueT], convention: ConventionT | None
 ) -> ValueT | None:
-    """Return None if `readings` is empty, or ambiguous without a `convention`."""
-    if is_ambiguous(readings):
-        return None if convention is None else readings[convention]
-    return next(iter(readings.values()), None)
+    """Return None if `candidates` is empty, or ambiguous without a `convention`."""
+    if is_ambiguous(candidates):
+        return None if convention is None else candidates[convention]
+    return next(iter(candidates.values()), None)

@@ -20,7 +20,7 @@ class ItemRegistry:
 
     def register_item(self, item: ItemRecord, source_id: str) -> ItemRecord:
         """Add `item` with its import key, or return the item that an earlier row added."""
-        import_key = _normalize_uuid(source_id)
+        import_key = _parse_uuid(source_id)
         earlier_item = self.items.get(import_key) if import_key else None
         # Fixfolio's export repeats an item for each of its warranties.
         if earlier_item and _has_same_content(earlier_item, item):
@@ -35,13 +35,13 @@ class ItemRegistry:
         # Price and notes are left out, so correcting them in the file does not duplicate the item.
         texts = [source_id, item.name, item.brand, item.model_number, item.serial_number]
         identity = json.dumps([*texts, str(item.purchase_date)])
-        # Two identical rows are two belongings.
+        # Two identical rows are two items.
         self._occurrence_counts[identity] += 1
         digest = sha256(f"{identity}{self._occurrence_counts[identity]}".encode())
         return digest.hexdigest()[:IMPORT_KEY_LENGTH]
 
 
-def _normalize_uuid(text: str) -> str | None:
+def _parse_uuid(text: str) -> str | None:
     try:
         return str(UUID(text))
     except ValueError:

@@ -1,47 +1,51 @@
 """Reads a file as a table of items, correcting what its header alone cannot show."""
 
 import re
+from dataclasses import replace
 from datetime import UTC
 
 from fixfolio.core.tables import HeaderNotFoundError, Table, TableRow, read_table
-from fixfolio.imports.columns import HEADER_ALIASES, Column
-from fixfolio.imports.dates import get_date_readings
+from fixfolio.imports.app_exports import normalize_app_export
+from fixfolio.imports.columns import COLUMN_ALIASES, Column
+from fixfolio.imports.date_formats import parse_date_candidates
 
 MAX_IMPORT_ROW_COUNT = 20_000
 
-# Identifies an export of zetavg/Inventory, whose Serial column is an RFID counter.
-RFID_COLUMN_LABEL = "epc tag uri"
-
-_TOTAL_LABEL = re.compile(r"(?:grand |sub-?)?totals?:?", re.IGNORECASE)
+# Matches "Subtotal", "Kitchen total" and "Total value:", but not "Total Gym".
+_TOTAL_LABEL = re.compile(
+    r"(?:.+ |sub-?)?totals?(?: (?:amount|cost|paid|price|spent|value))?:?", re.IGNORECASE
+)
 
 
 def read_item_table(content: bytes) -> Table[Column]:
-    table = read_table(content, HEADER_ALIASES, max_row_count=MAX_IMPORT_ROW_COUNT)
-    if table.column_labels.keys().isdisjoint({Column.NAME, Column.MODEL_NAME}):
+    table = read_table(content, COLUMN_ALIASES, max_row_count=MAX_IMPORT_ROW_COUNT)
+    if Column.NAME not in table.column_labels and Column.MODEL_NAME not in table.column_labels:
         raise HeaderNotFoundError("header must have a name column, such as Name, Item or Product")
-    if RFID_COLUMN_LABEL in map(str.casefold, table.ignored_columns):
-        _ignore_column(table, Column.SERIAL_NUMBER)
+
+    normalize_app_export(table)
+    if Column.DESCRIPTION in table.column_labels and _has_row_numbers_as_names(table):
+        table.ignore_column(Column.NAME)
+        _move_cells(table, table.get_values(Column.DESCRIPTION), Column.DESCRIPTION, Column.NAME)
     if Column.WARRANTY_END not in table.column_labels:
-        _move_warranty_dates(table)
-    table.rows[:] = [row for row in table.rows if not _is_total_row(row)]
-    return table
+        # A column named only "Warranty" can hold end dates as well as lengths.
+        texts = table.get_values(Column.WARRANTY_LENGTH)
+        date_texts = [text for text in texts if parse_date_candidates(text, UTC)]
+        _move_cells(table, date_texts, Column.WARRANTY_LENGTH, Column.WARRANTY_END)
+    return replace(table, rows=[row for row in table.rows if not _is_total_row(row)])
 
 
-def _ignore_column(table: Table[Column], column: Column) -> None:
-    if label := table.column_labels.pop(column, None):
-        table.ignored_columns.append(label)
+def _has_row_numbers_as_names(table: Table[Column]) -> bool:
+    names = table.get_values(Column.NAME)
+    return "1" in names and all(name.isdigit() or _TOTAL_LABEL.fullmatch(name) for name in names)
+
+
+def _move_cells(table: Table[Column], texts: list[str], source: Column, target: Column) -> None:
+    """Move each cell of `source` that holds one of `texts` to `target`."""
+    moved_texts = set(texts)
     for row in table.rows:
-        row.cells.pop(column, None)
-
-
-def _move_warranty_dates(table: Table[Column]) -> None:
-    """A column named only "Warranty" can hold end dates as well as lengths."""
-    texts = table.get_values(Column.WARRANTY_LENGTH)
-    date_texts = {text for text in texts if get_date_readings(text, UTC)}
-    for row in table.rows:
-        if row.cells.get(Column.WARRANTY_LENGTH) in date_texts:
-            row.cells[Column.WARRANTY_END] = row.cells.pop(Column.WARRANTY_LENGTH)
-            table.column_labels[Column.WARRANTY_END] = table.column_labels[Column.WARRANTY_LENGTH]
+        if row.cells.get(source) in moved_texts:
+            row.cells[target] = row.cells.pop(source)
+            table.column_labels[target] = table.column_labels[source]
 
 
 def _is_total_row(row: TableRow[Column]) -> bool:

@@ -10,8 +10,9 @@ from fixfolio.imports.prices import build_price_parser
 from fixfolio.imports.row_reader import FileContext, RowReader
 from fixfolio.imports.schemas import ImportOptions, ImportPreview, RowError, RowErrorCode
 from fixfolio.imports.warranties import read_warranty
+from fixfolio.imports.warranty_lengths import detect_length_units
 from fixfolio.inventory.clock import get_server_time
-from fixfolio.inventory.schemas import ItemRecord, WarrantyRecord
+from fixfolio.inventory.schemas import WarrantyRecord
 
 
 def render_preview(content: bytes, options: ImportOptions) -> bytes:
@@ -26,8 +27,13 @@ def build_preview(content: bytes, options: ImportOptions) -> ImportPreview:
     row_errors: list[RowError] = []
 
     for row in table.rows:
+        if row.has_extra_cells:
+            code = RowErrorCode.EXTRA_CELLS
+            row_errors.append(RowError(row=row.number, column=None, value=None, code=code))
+            continue
         reader = RowReader(row, context)
-        item, warranty = _read_row(reader)
+        item = read_item(reader)
+        warranty = read_warranty(reader, item) if item else None
         if item is None or reader.errors:
             row_errors += reader.errors
             continue
@@ -51,14 +57,7 @@ def _build_file_context(table: Table[Column], options: ImportOptions) -> FileCon
         column_labels=table.column_labels,
         date_parsers=build_date_parsers(table, options),
         price_parser=build_price_parser(table, options.currency),
+        warranty_length_units=detect_length_units(table),
         imported_at=now,
         today=now.astimezone(ZoneInfo(options.time_zone)).date(),
     )
-
-
-def _read_row(reader: RowReader) -> tuple[ItemRecord | None, WarrantyRecord | None]:
-    if reader.row.has_extra_cells:
-        reader.add_error(None, RowErrorCode.EXTRA_CELLS)
-        return None, None
-    item = read_item(reader)
-    return item, read_warranty(reader, item) if item else None

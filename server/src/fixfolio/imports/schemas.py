@@ -43,6 +43,7 @@ class RowErrorCode(StrEnum):
     AMBIGUOUS_PRICE = "ambiguous_price"
     INVALID_CURRENCY = "invalid_currency"
     INVALID_WARRANTY_LENGTH = "invalid_warranty_length"
+    AMBIGUOUS_WARRANTY_LENGTH = "ambiguous_warranty_length"
     MISSING_WARRANTY_START = "missing_warranty_start"
     WARRANTY_ENDS_BEFORE_START = "warranty_ends_before_start"
     ROUNDED_NUMBER = "rounded_number"

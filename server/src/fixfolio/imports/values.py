@@ -1,11 +1,8 @@
-"""Parsers of cells whose meaning does not depend on the rest of their column."""
+"""Parsers of cells that hold one of a fixed set of values."""
 
 import re
-from contextlib import suppress
 
-from pydantic import TypeAdapter, ValidationError
-
-from fixfolio.core.schemas import MAX_SHORT_TEXT_LENGTH, Category
+from fixfolio.core.schemas import Category
 from fixfolio.imports.errors import CellError
 from fixfolio.imports.schemas import RowErrorCode
 from fixfolio.inventory.schemas import FixPriority
@@ -17,51 +14,38 @@ CATEGORY_KEYWORDS = {
     Category.PHONE: {"phone", "mobile", "cellphone", "smartphone", "iphone"},
     Category.COMPUTER: {"computer", "computing", "laptop", "desktop", "pc", "macbook", "tablet"},
     Category.BIKE: {"bike", "bicycle", "cycle", "cycling", "ebike"},
-    Category.FASHION_LEATHER: {"fashion", "leather", "clothes", "clothing", "shoe", "boot", "bag"},
+    Category.FASHION_LEATHER: {
+        "fashion",
+        "leather",
+        "clothes",
+        "clothing",
+        "jacket",
+        "coat",
+        "footwear",
+        "shoe",
+        "boot",
+        "bag",
+        "handbag",
+    },
     Category.GAME_CONSOLE: {"console", "gaming", "gamepad", "playstation", "xbox", "nintendo"},
 }
 
-_SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?[eE]\+\d\d")
-_STRING_LIST = TypeAdapter(list[str])
-
-
-def parse_text(text: str, max_length: int) -> str:
-    if len(text) > max_length:
-        raise CellError(RowErrorCode.TEXT_TOO_LONG)
-    if "\0" in text:
-        raise CellError(RowErrorCode.INVALID_VALUE)
-    return text
-
-
-def parse_line(text: str, max_length: int = MAX_SHORT_TEXT_LENGTH) -> str:
-    return parse_text(" ".join(text.splitlines()), max_length)
-
-
-def parse_identifier(text: str) -> str:
-    # A spreadsheet saves 352099001761481 as 3.52099E+14, and the other digits are lost.
-    if _SCIENTIFIC_NOTATION.fullmatch(text):
-        raise CellError(RowErrorCode.ROUNDED_NUMBER)
-    return parse_line(text)
-
-
-def parse_serial_number(text: str) -> str | None:
-    # Warracker writes a JSON array.
-    if text.startswith("["):
-        with suppress(ValidationError):
-            text = ", ".join(_STRING_LIST.validate_json(text))
-    return parse_identifier(text) or None
-
 
 def parse_boolean(text: str) -> bool:
-    if text.casefold() not in TRUE_TEXTS | FALSE_TEXTS:
-        raise CellError(RowErrorCode.INVALID_VALUE)
-    return text.casefold() in TRUE_TEXTS
+    if text.casefold() in TRUE_TEXTS:
+        return True
+    if text.casefold() in FALSE_TEXTS:
+        return False
+    raise CellError(RowErrorCode.INVALID_VALUE)
 
 
 def parse_category(text: str) -> Category:
-    words = {form for word in _split_words(text) for form in (word, word.removesuffix("s"))}
-    matches = (category for category, keywords in CATEGORY_KEYWORDS.items() if words & keywords)
-    return next(matches, Category.OTHER)
+    words = _split_words(text)
+    singular_words = [word.removesuffix("s") for word in words]
+    for category, keywords in CATEGORY_KEYWORDS.items():
+        if keywords.intersection(words + singular_words):
+            return category
+    return Category.OTHER
 
 
 def parse_fix_priority(text: str) -> FixPriority:

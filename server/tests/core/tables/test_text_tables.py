@@ -18,11 +18,11 @@ def test_encoding_is_detected(encoding):
 
 
 def test_utf_8_with_rare_characters_is_not_read_as_windows_1252():
-    names = ["Müller", "爵枯茎埠" * 3]
+    chinese_name = "爵枯茎埠" * 3
 
-    cells = read_cells(build_csv([["Name"], *zip(names)]))
+    cells = read_cells(build_csv([["Name"], ["Müller"], [chinese_name]]))
 
-    assert cells == [{"name": name} for name in names]
+    assert cells == [{"name": "Müller"}, {"name": chinese_name}]
 
 
 @pytest.mark.parametrize(
@@ -51,10 +51,12 @@ def test_row_number_counts_rows_as_a_spreadsheet_does():
     assert [row.number for row in table.rows] == [3, 5]
 
 
-def test_column_of_the_first_alias_is_read_and_the_others_are_listed_as_ignored():
-    table = read_table(b"Item,Name,Room\n7,Laptop,Study\n", ALIASES)
+def test_column_of_the_first_alias_is_read():
+    assert read_cells(b"Item,Name\n7,Laptop\n") == [{"name": "Laptop"}]
 
-    assert (table.rows[0].cells, table.ignored_columns) == ({"name": "Laptop"}, ["Item", "Room"])
+
+def test_unmapped_columns_are_listed_as_ignored():
+    assert read_table(b"Item,Name,Room\n", ALIASES).ignored_columns == ["Item", "Room"]
 
 
 def test_row_wider_than_the_header_is_marked():

@@ -18,6 +18,9 @@ ALIASES = {"value": ["value"]}
         (352099001761481, "General", "352099001761481"),
         (123, "000000", "000123"),
         (1299.5, "#,##0.00 [$€-407]", "€1299.5"),
+        (1299.5, "[$CHF-807] #,##0.00", "CHF1299.5"),
+        (1299.5, '#,##0.00 "EUR"', "EUR1299.5"),
+        (1299.5, '"$"#,##0.00', "$1299.5"),
         (1299.5, "[$-809]#,##0.00", "1299.5"),
         (False, "General", "False"),
     ],
@@ -28,12 +31,16 @@ def test_typed_cell_is_read_as_text(value, number_format, expected):
     assert read_table(content, ALIASES).rows[0].cells == {"value": expected}
 
 
-def test_sheet_with_the_header_is_read_and_other_filled_sheets_are_listed():
+def test_sheet_with_the_header_is_read():
+    content = build_xlsx(Cover=[["Our things"]], Items=[["Value"], ["Laptop"]])
+
+    assert read_table(content, ALIASES).rows[0].cells == {"value": "Laptop"}
+
+
+def test_other_non_empty_sheets_are_listed_as_ignored():
     content = build_xlsx(Cover=[["Our things"]], Items=[["Value"], ["Laptop"]], Empty=[])
 
-    table = read_table(content, ALIASES)
-
-    assert (table.rows[0].cells, table.ignored_sheets) == ({"value": "Laptop"}, ["Cover"])
+    assert read_table(content, ALIASES).ignored_sheets == ["Cover"]
 
 
 def test_truncated_workbook_raises_table_error():

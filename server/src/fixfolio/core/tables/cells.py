@@ -2,33 +2,46 @@
 
 import re
 from datetime import datetime
-from decimal import Decimal
 
-# A spreadsheet evaluates these as a formula, or alters them into a number or a date.
-_UNSAFE_TEXT = re.compile(r"['`\s]*(?:[=+\-@]|(?:0\d+|\d{12,}|\d+(?:[-/eE]\d+)+)$)")
-_ESCAPE_PREFIXES = ("'", "`")
-# In a number format, "[$" opens a locale tag and is not a dollar sign.
-_CURRENCY_SYMBOL = re.compile(r"[£€¥₹]|(?<!\[)\$")
+ESCAPE_PREFIXES = ("'", "`")
+NULL_TEXTS = {"-", "–", "—", "?", "n/a", "na", "none", "null", "tbc", "unknown"}
+
+_FORMULA = r"[=+\-@].*"
+_ZERO_PADDED_NUMBER = r"0\d+"
+_LONG_NUMBER = r"\d{12,}"
+_DATE_OR_EXPONENT = r"\d+(?:(?:[-/]|[eE]\+?)\d+)+"
+# Text that a spreadsheet evaluates or converts. Escape prefixes may precede it, so that text which
+# already starts with one is escaped again and reads back unchanged.
+_UNSAFE_TEXT = re.compile(
+    rf"['`\s]*(?:{_FORMULA}|{_ZERO_PADDED_NUMBER}|{_LONG_NUMBER}|{_DATE_OR_EXPONENT})", re.DOTALL
+)
 _STRING_FORMULA = re.compile(r'="([^"]*)"')
+# A number format names its currency in a tag such as [$CHF-807], or else as literal text.
+_CURRENCY_TAG = re.compile(r"\[\$([^\]-]*)")
+_CURRENCY_LITERAL = re.compile(r'([£€$¥₹]|[A-Z]{3}(?= ?"))')
 
 
 class NumericCell(str):
-    """The text of an XLSX number cell: a point in it is always the decimal separator."""
+    """The text of a number that a program wrote: a point in it is always the decimal separator."""
 
     __slots__ = ()
 
 
 def escape_text(text: str) -> str:
     """Prefix `text` with an apostrophe if a spreadsheet would not keep it as text."""
-    return f"'{text}" if _UNSAFE_TEXT.match(text) else text
+    return f"'{text}" if _UNSAFE_TEXT.fullmatch(text) else text
+
+
+def is_null_text(text: str) -> bool:
+    return text.casefold() in NULL_TEXTS
 
 
 def format_number(number: float, number_format: str) -> NumericCell:
-    """Keep what `number_format` adds to the meaning: a currency symbol, or leading zeros."""
-    # Spreadsheets show 15 significant digits; the rest is binary rounding error.
-    digits = str(number) if isinstance(number, int) else format(Decimal(f"{number:.15g}"), "f")
-    if currency_symbol := _CURRENCY_SYMBOL.search(number_format):
-        return NumericCell(currency_symbol[0] + digits)
+    """Keep what `number_format` adds to the meaning: a currency, or leading zeros."""
+    # A spreadsheet keeps 15 significant digits. A longer number becomes scientific notation here.
+    digits = f"{number:.15G}"
+    if currency := _CURRENCY_TAG.search(number_format) or _CURRENCY_LITERAL.search(number_format):
+        return NumericCell(currency[1] + digits)
     is_zero_padded = set(number_format) == {"0"}
     return NumericCell(digits.zfill(len(number_format)) if is_zero_padded else digits)
 
@@ -49,7 +62,7 @@ def read_cell(value: object) -> str:
 
 
 def _unescape_text(text: str) -> str:
-    if text.startswith(_ESCAPE_PREFIXES) and _UNSAFE_TEXT.match(text):
+    if text.startswith(ESCAPE_PREFIXES) and _UNSAFE_TEXT.fullmatch(text):
         return text[1:]
     if string_formula := _STRING_FORMULA.fullmatch(text):
         return string_formula[1].strip()

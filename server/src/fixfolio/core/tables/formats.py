@@ -77,7 +77,7 @@ def _iterate_cell_values(sheet: Worksheet) -> Iterator[Sequence[object]]:
     # Explicit bounds override the sheet's declared dimensions, which some writers get wrong.
     with _translate_workbook_errors():
         for row in sheet.iter_rows(max_row=MAX_SHEET_ROW_COUNT, max_col=MAX_SHEET_COLUMN_COUNT):
-            yield [cell.value and _get_cell_value(cell) for cell in row]
+            yield [None if cell.value is None else _get_cell_value(cell) for cell in row]
 
 
 def _get_cell_value(cell: Cell | MergedCell) -> object:

@@ -25,21 +25,21 @@ class Header(Generic[FieldT]):
 
 
 def normalize_label(label: str) -> str:
-    """Drop case, spacing and punctuation, so that `Model No.` equals `model_no`."""
-    return _NON_ALPHANUMERIC.sub("", label.casefold())
+    """Drop case, spacing and punctuation, so that `Model No.` equals `model_no` and `Model #`."""
+    return _NON_ALPHANUMERIC.sub("", label.casefold().replace("#", "no"))
 
 
-def find_header(
-    candidates: Mapping[str, Iterable[Sequence[object]]], aliases: Mapping[FieldT, Sequence[str]]
+def detect_header(
+    rows_by_key: Mapping[str, Iterable[Sequence[object]]], aliases: Mapping[FieldT, Sequence[str]]
 ) -> tuple[str, Header[FieldT]]:
-    """Return the key and the first row, among `candidates`, that names the most fields."""
+    """Return the first row that names the most fields, and its key: a delimiter or sheet title."""
     normalized_aliases = {
         field: [normalize_label(alias) for alias in field_aliases]
         for field, field_aliases in aliases.items()
     }
     headers = (
         (key, header)
-        for key, rows in candidates.items()
+        for key, rows in rows_by_key.items()
         for row_number, row in enumerate(islice(rows, HEADER_SEARCH_ROW_COUNT), start=1)
         if (header := _parse_header(row_number, row, normalized_aliases)).column_indexes
     )

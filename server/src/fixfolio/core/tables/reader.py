@@ -1,7 +1,7 @@
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from itertools import islice
-from typing import Generic
+from typing import Generic, NamedTuple
 
 from fixfolio.core.tables.cells import read_cell
 from fixfolio.core.tables.errors import TooManyRowsError
@@ -11,10 +11,10 @@ from fixfolio.core.tables.formats import (
     iterate_text_rows,
     open_visible_sheets,
 )
-from fixfolio.core.tables.headers import FieldT, Header, find_header
+from fixfolio.core.tables.headers import FieldT, Header, detect_header, normalize_label
 
 DELIMITERS = ",;\t|"
-RULE_CHARACTERS = "-=_*`"
+HORIZONTAL_RULE_CHARACTERS = "-=_*`"
 ZIP_SIGNATURE = b"PK\x03\x04"
 
 
@@ -39,6 +39,23 @@ class Table(Generic[FieldT]):
         """Return the distinct non-empty values of `field`, in row order."""
         return list(dict.fromkeys(row.cells[field] for row in self.rows if field in row.cells))
 
+    def has_any_label(self, labels: Iterable[str]) -> bool:
+        header_labels = [*self.column_labels.values(), *self.ignored_columns]
+        normalized_labels = {normalize_label(label) for label in header_labels}
+        return any(normalize_label(label) in normalized_labels for label in labels)
+
+    def ignore_column(self, field: FieldT) -> None:
+        if label := self.column_labels.pop(field, None):
+            self.ignored_columns.append(label)
+        for row in self.rows:
+            row.cells.pop(field, None)
+
+
+class _Source(NamedTuple, Generic[FieldT]):
+    header: Header[FieldT]
+    raw_rows: Iterable[Sequence[object]]
+    ignored_sheets: list[str]
+
 
 def read_table(
     content: bytes, aliases: Mapping[FieldT, Sequence[str]], *, max_row_count: int | None = None
@@ -48,20 +65,8 @@ def read_table(
     `aliases` lists the column names of each field, in order of preference. The delimiter, the
     sheet and the header row are those that name the most fields.
     """
-    ignored_sheets = []
-    if content.startswith(ZIP_SIGNATURE):
-        sheets = open_visible_sheets(content)
-        candidates = {title: iterate_sheet_rows(sheet) for title, sheet in sheets.items()}
-        sheet_title, header = find_header(candidates, aliases)
-        raw_rows = iterate_sheet_rows(sheets.pop(sheet_title))
-        ignored_sheets = [
-            title for title, sheet in sheets.items() if any(map(any, iterate_sheet_rows(sheet)))
-        ]
-    else:
-        text = decode_text(content)
-        candidates = {key: iterate_text_rows(text, key, strict=False) for key in DELIMITERS}
-        delimiter, header = find_header(candidates, aliases)
-        raw_rows = iterate_text_rows(text, delimiter, strict=True)
+    open_source = _open_workbook if content.startswith(ZIP_SIGNATURE) else _open_text
+    header, raw_rows, ignored_sheets = open_source(content, aliases)
 
     rows: list[TableRow[FieldT]] = []
     for row in _iterate_data_rows(raw_rows, header):
@@ -83,6 +88,28 @@ def read_table(
     )
 
 
+def _open_workbook(content: bytes, aliases: Mapping[FieldT, Sequence[str]]) -> _Source[FieldT]:
+    sheets = open_visible_sheets(content)
+    rows_by_title = {title: iterate_sheet_rows(sheet) for title, sheet in sheets.items()}
+    selected_title, header = detect_header(rows_by_title, aliases)
+    ignored_sheets = [
+        title
+        for title, sheet in sheets.items()
+        if title != selected_title and any(any(row) for row in iterate_sheet_rows(sheet))
+    ]
+    return _Source(header, iterate_sheet_rows(sheets[selected_title]), ignored_sheets)
+
+
+def _open_text(content: bytes, aliases: Mapping[FieldT, Sequence[str]]) -> _Source[FieldT]:
+    text = decode_text(content)
+    # Quoting is valid only under the right delimiter, so it is not checked until that is known.
+    rows_by_delimiter = {
+        delimiter: iterate_text_rows(text, delimiter, strict=False) for delimiter in DELIMITERS
+    }
+    delimiter, header = detect_header(rows_by_delimiter, aliases)
+    return _Source(header, iterate_text_rows(text, delimiter, strict=True), ignored_sheets=[])
+
+
 def _iterate_data_rows(
     raw_rows: Iterable[Sequence[object]], header: Header[FieldT]
 ) -> Iterator[TableRow[FieldT]]:
@@ -90,7 +117,7 @@ def _iterate_data_rows(
     header_cells = _read_cells(header.labels, header)
     for number, raw_row in islice(enumerate(raw_rows, start=1), header.row_number, None):
         cells = _read_cells(raw_row, header)
-        has_content = any(text.strip(RULE_CHARACTERS) for text in cells.values())
+        has_content = any(text.strip(HORIZONTAL_RULE_CHARACTERS) for text in cells.values())
         if has_content and cells != header_cells:
             has_extra_cells = any(map(read_cell, raw_row[len(header.labels) :]))
             yield TableRow(number, cells, has_extra_cells)

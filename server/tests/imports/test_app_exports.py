@@ -28,7 +28,7 @@ ZETAVG_ROW = {
     "Expiry Date": "1800000000000",
     "Item Type": "container",
     "Icon Name": "bicycle",
-    "EPC Tag URI": "",
+    "Purchase Price": "1.299",
 }
 
 
@@ -68,10 +68,22 @@ def test_snipe_it_model_of_a_named_asset_is_kept_in_the_notes():
     assert item.condition_notes == "Model: ThinkPad"
 
 
-def test_zetavg_serial_and_expiry_date_are_not_imported():
-    preview = preview_rows(ZETAVG_ROW)
+def test_snipe_it_warranty_counts_months():
+    preview = preview_rows({"Asset Name": "Spare", "Purchased": "2024-01-31", "Warranty": "3"})
 
-    assert (preview.items[0].serial_number, preview.warranties) == (None, [])
+    assert preview.warranties[0].length_months == 3
+
+
+def test_zetavg_serial_is_not_a_serial_number():
+    assert preview_rows(ZETAVG_ROW).items[0].serial_number is None
+
+
+def test_zetavg_expiry_date_is_not_a_warranty():
+    assert preview_rows(ZETAVG_ROW).warranties == []
+
+
+def test_zetavg_price_with_three_decimal_places_is_not_ambiguous():
+    assert preview_rows(ZETAVG_ROW).items[0].purchase_price == "1.299"
 
 
 def test_zetavg_icon_name_gives_the_category():

@@ -64,7 +64,9 @@ async def test_load_postcodes_can_be_repeated(load_postcodes):
         (CONTENT + b"LS1 4AP,53,-1\n", "postcodes must be unique"),
     ],
 )
-async def test_load_postcodes_names_the_defect_of_a_file(load_postcodes, content, expected_message):
+async def test_load_postcodes_reports_why_a_file_is_invalid(
+    load_postcodes, content, expected_message
+):
     result = await load_postcodes(content)
 
     assert expected_message in result.stderr

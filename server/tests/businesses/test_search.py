@@ -20,10 +20,11 @@ async def search_page(account, **params):
 
 async def search_all_pages(account, **params):
     page = await search_page(account, **params)
-    if page["nextCursor"] is None:
-        return page["businesses"]
-    next_params = {**params, "cursor": page["nextCursor"]}
-    return page["businesses"] + await search_all_pages(account, **next_params)
+    businesses = page["businesses"]
+    while page["nextCursor"]:
+        page = await search_page(account, **params, cursor=page["nextCursor"])
+        businesses += page["businesses"]
+    return businesses
 
 
 async def search_names(account, **params):
@@ -35,7 +36,7 @@ async def create_business_at(db, distance_km, **overrides):
     return await create_business(db, lat=lat, lng=ORIGIN["lng"], **overrides)
 
 
-async def create_scattered_businesses(db, count, spread_degrees):
+async def create_random_businesses(db, count, spread_degrees):
     generator = random.Random(1)
     businesses = [
         build_business(
@@ -66,7 +67,7 @@ def list_ids_by_haversine(businesses, radius_km):
 
 @pytest.mark.parametrize("radius_km", [10, 25, 50])
 async def test_search_equals_a_haversine_scan(owner, db, radius_km):
-    businesses = await create_scattered_businesses(db, count=200, spread_degrees=0.7)
+    businesses = await create_random_businesses(db, count=200, spread_degrees=0.7)
 
     results = await search_all_pages(owner, radius=radius_km)
 
@@ -82,7 +83,7 @@ async def test_search_reports_the_haversine_distance(owner, db):
 
 
 async def test_paging_returns_each_equidistant_business_once(owner, db):
-    businesses = await create_scattered_businesses(db, count=2 * PAGE_SIZE + 1, spread_degrees=0)
+    businesses = await create_random_businesses(db, count=2 * PAGE_SIZE + 1, spread_degrees=0)
 
     results = await search_all_pages(owner)
 
@@ -90,7 +91,7 @@ async def test_paging_returns_each_equidistant_business_once(owner, db):
 
 
 async def test_full_last_page_has_no_next_cursor(owner, db):
-    await create_scattered_businesses(db, count=PAGE_SIZE, spread_degrees=0.01)
+    await create_random_businesses(db, count=PAGE_SIZE, spread_degrees=0.01)
 
     page = await search_page(owner)
 
@@ -129,22 +130,22 @@ async def test_search_lists_chains_only_on_request(owner, db, params, expected):
 
 @pytest.mark.usefixtures("staff")
 async def test_accepts_messages_filter_omits_unstaffed_businesses(owner, db, business):
-    await create_business(db, name="Unstaffed")
+    await create_business(db, name="Unstaffed", categories=["bike"])
 
-    assert await search_names(owner, acceptsMessages=True) == [business.name]
+    assert await search_names(owner, category="bike", acceptsMessages=True) == [business.name]
 
 
 async def test_accepts_messages_filter_omits_paused_businesses(owner, staff, business):
     await staff.client.patch(f"/businesses/{business.id}", json={"isPaused": True})
 
-    assert await search_names(owner, acceptsMessages=True) == []
+    assert await search_names(owner, category="bike", acceptsMessages=True) == []
 
 
 async def test_accepts_messages_filter_omits_businesses_with_only_suspended_staff(owner, db, staff):
     staff.user.suspended_at = datetime.now(UTC)
     await db.commit()
 
-    assert await search_names(owner, acceptsMessages=True) == []
+    assert await search_names(owner, category="bike", acceptsMessages=True) == []
 
 
 @pytest.mark.parametrize(

@@ -23,9 +23,9 @@ def read_postcode_file(file: Traversable) -> str:
     """Return the text of a UTF-8 file, decompressed if its name ends in .xz."""
     content = file.read_bytes()
     try:
-        return (lzma.decompress(content) if file.name.endswith(".xz") else content).decode(
-            "utf-8-sig"
-        )
+        if file.name.endswith(".xz"):
+            content = lzma.decompress(content)
+        return content.decode("utf-8-sig")
     except (lzma.LZMAError, UnicodeDecodeError) as error:
         raise TableError(f"{file.name} must be a UTF-8 .csv or .csv.xz file: {error}") from error
 
@@ -37,7 +37,9 @@ def parse_postcode_rows(content: str) -> Iterator[PostcodeRow]:
     if [label.strip().lower() for label in header] != COLUMN_NAMES:
         raise TableError(f"header must be {','.join(COLUMN_NAMES)}, got {','.join(header)!r}")
     try:
-        yield from map(_parse_postcode_row, filter(any, reader))
+        for cells in reader:
+            if any(cells):
+                yield _parse_postcode_row(cells)
     except (ValueError, csv.Error) as error:
         raise TableError(f"line {reader.line_num}: {error}") from error
 

@@ -8,8 +8,11 @@ from fixfolio.businesses.geometry import Position
 from fixfolio.businesses.models import Postcode
 
 _OUTWARD_CODE = r"[A-Z]{1,2}[0-9][A-Z0-9]?"
+_INWARD_CODE = r"[0-9][A-Z]{2}"
+FULL_POSTCODE_PATTERN = f"{_OUTWARD_CODE} ?{_INWARD_CODE}"
+
 _SECTOR = re.compile(rf"{_OUTWARD_CODE} [0-9]")
-_COMPACT_POSTCODE = re.compile(rf"({_OUTWARD_CODE})([0-9][A-Z]{{2}})?")
+_COMPACT_POSTCODE = re.compile(rf"({_OUTWARD_CODE})({_INWARD_CODE})?")
 # Sorts after every character of a postcode.
 _MAX_CHARACTER = "~"
 
@@ -47,7 +50,10 @@ async def resolve_postcode(db: AsyncSession, text: str) -> tuple[str, Position]:
 def _list_prefix_ranges(postcode: str) -> list[tuple[str, str]]:
     """Return the ranges of postcode prefixes to look up, most precise first."""
     outward_code, _, inward_code = postcode.partition(" ")
-    prefixes = dict.fromkeys(f"{outward_code} {inward_code[:length]}" for length in (3, 1, 0))
+    district = f"{outward_code} "
+    sector = district + inward_code[:1]
+    unit = district + inward_code
+    prefixes = dict.fromkeys([unit, sector, district])
     ranges = [(prefix, prefix) for prefix in prefixes]
     # Central London's districts, such as SW1, exist only as lettered parts: SW1A, SW1E and so on.
     return [*ranges, (f"{outward_code}A ", f"{outward_code}Z ")]

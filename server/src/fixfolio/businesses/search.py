@@ -39,8 +39,13 @@ _FIRST_PAGE_CURSOR = SearchCursor(chord=-1, id=UUID(int=0))
 async def search_nearby_businesses(db: AsyncSession, search: BusinessSearch) -> BusinessPage:
     postcode, origin = await _resolve_origin(db, search)
     cursor = decode_cursor(search.cursor, SearchCursor) if search.cursor else _FIRST_PAGE_CURSOR
+    statement = _build_page_statement(
+        search.category,
+        include_chains=search.include_chains,
+        accepts_messages=search.accepts_messages,
+    )
     result = await db.execute(
-        _select_nearest(search.category, search.include_chains, search.accepts_messages),
+        statement,
         {
             "origin_vector": geometry.compute_unit_vector(origin),
             "max_chord": geometry.convert_km_to_chord(search.radius),
@@ -78,10 +83,10 @@ async def _resolve_origin(db: AsyncSession, search: BusinessSearch) -> tuple[str
 
 
 @cache
-def _select_nearest(
-    category: RepairCategory, include_chains: bool, accepts_messages: bool
+def _build_page_statement(
+    category: RepairCategory, *, include_chains: bool, accepts_messages: bool
 ) -> Select[*tuple[Any, ...]]:
-    """Build the page query. It is cached, because building it takes longer than running it."""
+    """The statement is cached, because building it takes longer than running it."""
     origin_vector = func.cube(bindparam("origin_vector", type_=ARRAY(Double)))
     max_chord = bindparam("max_chord", type_=Double)
     chord = Business.unit_vector.op("<->", return_type=Double)(origin_vector)

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fixfolio.accounts.service import find_user
+from fixfolio.accounts.service import get_user
 from fixfolio.accounts.sessions import revoke_user_sessions
 from fixfolio.businesses.models import Business, Invite
 from fixfolio.businesses.service import get_business
@@ -12,7 +12,7 @@ from fixfolio.core.errors import NotFoundError
 
 async def remove_staff(db: AsyncSession, email_or_id: str) -> Business:
     """Detach an account from its business, sign it out and return that business."""
-    user = await find_user(db, email_or_id)
+    user = await get_user(db, email_or_id)
     if user.business_id is None:
         raise NotFoundError(f"account {email_or_id!r} is not staff of any business")
     business = await get_business(db, user.business_id)

@@ -22,6 +22,8 @@ def test_directory_covers_every_category_except_other():
         ({"craft": "electronics_repair", "electronics_repair": "phone"}, ["phone"]),
         ({"shop": "sports", "service:bicycle:repair": "yes"}, ["bike"]),
         ({"category": "fashion_leather"}, ["fashion_leather"]),
+        ({"category": "Bike repairs"}, ["bike"]),
+        ({"category": "Phone and games console repair shop"}, ["phone", "game_console"]),
         ({"category": "Fashion and leather"}, ["fashion_leather"]),
         ({"category": "Game consoles, Phones & Laptops"}, ["phone", "computer", "game_console"]),
     ],

@@ -36,6 +36,14 @@ async def test_import_creates_a_business_only_without_a_match(
     assert len(await load_businesses()) == expected_count
 
 
+async def test_import_matches_a_name_with_either_apostrophe(import_file, load_businesses):
+    await import_file(f"{HEADER}\nBob's,bike,53.8,-1.55,,,node/1")
+
+    await import_file(f"{HEADER}\nBob’s,bike,53.8,-1.55")
+
+    assert len(await load_businesses()) == 1
+
+
 async def test_import_activates_a_business_that_gains_a_website(import_file):
     await import_file(WITHOUT_WEBSITE)
 

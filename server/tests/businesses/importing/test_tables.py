@@ -11,12 +11,17 @@ ROW = "Spokes,bike,53.8,-1.55"
     [
         ("Post code", "ls14ap", "postcode", "LS1 4AP"),
         ("Address", '"1 Mill Hill\nLeeds"', "address", "1 Mill Hill, Leeds"),
+        ("Address", '"1 Mill Hill, Leeds, LS1 4AP"', "address", "1 Mill Hill, Leeds"),
+        ("Address", '"1 Mill Hill, Leeds, LS1 4AP"', "postcode", "LS1 4AP"),
         ("opening_hours", "Mo-Fr 09:00-17:00", "hours_text", "Mon–Fri 9:00–17:00"),
         ("Telephone", "0113 496 0123; 0113 496 0124", "phone", "+441134960123"),
+        ("Tel No.", "0113 496 0123 / 07400 123456", "phone", "+441134960123"),
+        ("Mobile", "07400 123456", "phone", "+447400123456"),
         ("Website", "www.example.com", "website", "https://www.example.com"),
         ("Description", "Wheel building", "description", "Wheel building"),
         ("brand", "Spokes UK", "is_independent", False),
         ("brand", "", "is_independent", True),
+        ("brand", "N/A", "is_independent", True),
         ("Chain", "Yes", "is_independent", False),
         ("Independent", "FALSE", "is_independent", False),
         ("Phone", "0113 496 0123", "active", True),
@@ -81,6 +86,12 @@ async def test_import_warns_about_an_invalid_optional_value(import_file):
     result = await import_file(f"{HEADER},website\n{ROW},javascript:alert(1)")
 
     assert "ignored a value in row 2 'Spokes': website must be an http or https" in result.output
+
+
+async def test_import_warns_about_an_unknown_category_beside_a_known_one(import_file):
+    result = await import_file(f"{HEADER}\nSpokes,Bikes; Prams,53.8,-1.55")
+
+    assert "ignored unknown categories in row 2 'Spokes': ['Prams']" in result.output
 
 
 async def test_import_fails_without_a_name_column(import_file):

@@ -1,10 +1,10 @@
 """Maps OpenStreetMap tags and category names to repair categories."""
 
 import re
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 
 from fixfolio.businesses.categories import RepairCategory
-from fixfolio.core.tables.headers import normalize_label
+from fixfolio.core.tables import normalize_label
 
 # Values of the `shop` and `craft` tags.
 TRADES = {
@@ -23,48 +23,85 @@ TRADES = {
 }
 # What is repaired, as a category column or a repair tag names it. Unlike a trade, such a word
 # does not count in the `shop` tag: `shop=shoes` only sells shoes.
-SUBJECTS = {
-    RepairCategory.PHONE: ["mobile", "smartphone", "tablet"],
-    RepairCategory.COMPUTER: ["laptop", "pc"],
-    RepairCategory.BIKE: ["cycle"],
-    RepairCategory.FASHION_LEATHER: ["fashion", "clothes", "shoes", "bags"],
-    RepairCategory.GAME_CONSOLE: ["console", "games_console"],
+ITEM_TYPES = {
+    RepairCategory.PHONE: ["phone", "mobile", "smartphone", "iphone", "tablet"],
+    RepairCategory.COMPUTER: ["computer", "laptop", "pc", "mac"],
+    RepairCategory.BIKE: ["bike", "cycle", "e-bike"],
+    RepairCategory.FASHION_LEATHER: [
+        "fashion_leather",
+        "fashion",
+        "clothes",
+        "clothing",
+        "alterations",
+        "shoes",
+        "bags",
+    ],
+    RepairCategory.GAME_CONSOLE: [
+        "game_console",
+        "games_console",
+        "console",
+        "xbox",
+        "playstation",
+    ],
 }
 # Assumed for `craft=electronics_repair` when no tag says what it repairs.
-DEFAULT_ELECTRONICS_CATEGORIES = [RepairCategory.PHONE, RepairCategory.COMPUTER]
+DEFAULT_ELECTRONICS_CATEGORIES = (RepairCategory.PHONE, RepairCategory.COMPUTER)
 
-_TRADE_KEYS = ("shop", "craft")
-_SUBJECT_KEYS = ("category", "repair", "electronics_repair")
+TRADE_KEYS = ("shop", "craft")
+ITEM_TYPE_KEYS = ("category", "repair", "electronics_repair")
+
 _REPAIR_SERVICE_KEY = re.compile(r"(?:service:)?(\w+):repair")
-_SEPARATOR = re.compile(r"[;,|/&\n]|\sand\s", re.IGNORECASE)
+_SEPARATOR = re.compile(r"[;,|/&+\n]|\sand\s", re.IGNORECASE)
+_SERVICE_SUFFIX = re.compile(r"(?:[ _](?:repair|repairer|shop)s?)+$", re.IGNORECASE)
+
+
+def _normalize_term(term: str) -> str:
+    """Drop case, spacing, punctuation and a plural ending."""
+    return normalize_label(term).removesuffix("s")
+
+
+def _index_by_term(terms: Mapping[RepairCategory, list[str]]) -> dict[str, RepairCategory]:
+    return {_normalize_term(term): category for category in terms for term in terms[category]}
+
+
+_CATEGORIES_BY_TRADE = _index_by_term(TRADES)
+_CATEGORIES_BY_ITEM_TYPE = _index_by_term(ITEM_TYPES) | _CATEGORIES_BY_TRADE
 
 
 def parse_categories(tags: Mapping[str, str]) -> list[RepairCategory]:
     """Return the categories that `tags` name, or raise ValueError if there is none."""
-    trades = _split_terms([tags.get(key, "") for key in _TRADE_KEYS])
-    subjects = _split_terms(
-        [*(tags.get(key, "") for key in _SUBJECT_KEYS), *_list_repair_services(tags, "yes")]
-    )
-    categories = [
-        category
-        for category in RepairCategory
-        if trades & _TRADE_TERMS[category] or subjects & _SUBJECT_TERMS[category]
-    ]
-    if not categories and not subjects and tags.get("craft") == "electronics_repair":
-        categories = DEFAULT_ELECTRONICS_CATEGORIES
+    trades = _list_tag_terms(tags, TRADE_KEYS)
+    item_types = _list_tag_terms(tags, ITEM_TYPE_KEYS) + _list_repair_services(tags, "yes")
+    categories = _match_trades(trades) | _match_item_types(item_types)
+    if not categories and not item_types and "electronics_repair" in trades:
+        categories = set(DEFAULT_ELECTRONICS_CATEGORIES)
     if not categories:
-        values = [tags[key] for key in (*_SUBJECT_KEYS, *_TRADE_KEYS) if key in tags]
-        raise ValueError(f"category must be one of {', '.join(RepairCategory)}, got {values}")
+        raise ValueError(
+            f"category must be one of {', '.join(RepairCategory)}, got {item_types + trades}"
+        )
 
-    refused = _split_terms(_list_repair_services(tags, "no"))
-    categories = [category for category in categories if not refused & _SUBJECT_TERMS[category]]
+    categories -= _match_item_types(_list_repair_services(tags, "no"))
     if not categories or tags.get("repair") == "no":
         raise ValueError("tags say that the business does no repairs")
-    return categories
+    return [category for category in RepairCategory if category in categories]
+
+
+def list_unknown_categories(text: str) -> list[str]:
+    return [term for term in _split_terms(text) if not _match_item_types([term])]
+
+
+def _match_trades(trades: list[str]) -> set[RepairCategory]:
+    terms = [_normalize_term(trade) for trade in trades]
+    return {_CATEGORIES_BY_TRADE[term] for term in terms if term in _CATEGORIES_BY_TRADE}
+
+
+def _match_item_types(item_types: list[str]) -> set[RepairCategory]:
+    terms = [_normalize_term(_SERVICE_SUFFIX.sub("", item_type)) for item_type in item_types]
+    return {_CATEGORIES_BY_ITEM_TYPE[term] for term in terms if term in _CATEGORIES_BY_ITEM_TYPE}
 
 
 def _list_repair_services(tags: Mapping[str, str], expected_value: str) -> list[str]:
-    """Return the subjects of tags such as `computer:repair` and `service:bicycle:repair`."""
+    """Return the item types of tags such as `computer:repair` and `service:bicycle:repair`."""
     return [
         match[1]
         for key, value in tags.items()
@@ -72,14 +109,9 @@ def _list_repair_services(tags: Mapping[str, str], expected_value: str) -> list[
     ]
 
 
-def _split_terms(values: list[str]) -> set[str]:
-    """Return the listed terms without case, spacing, punctuation or a plural ending."""
-    terms = (normalize_label(term) for value in values for term in _SEPARATOR.split(value))
-    return {term.removesuffix("s") for term in terms if term}
+def _list_tag_terms(tags: Mapping[str, str], keys: Iterable[str]) -> list[str]:
+    return [term for key in keys for term in _split_terms(tags.get(key, ""))]
 
 
-_TRADE_TERMS = {category: _split_terms(TRADES[category]) for category in RepairCategory}
-_SUBJECT_TERMS = {
-    category: _split_terms([category, *TRADES[category], *SUBJECTS[category]])
-    for category in RepairCategory
-}
+def _split_terms(text: str) -> list[str]:
+    return [term.strip() for term in _SEPARATOR.split(text) if term.strip()]

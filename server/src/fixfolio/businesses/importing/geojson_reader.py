@@ -4,8 +4,7 @@ from typing import Annotated, Any, Literal
 from pydantic import BaseModel, Field, TypeAdapter, ValidationError
 
 from fixfolio.businesses.importing.records import SourceRecord
-from fixfolio.core.tables import TableError
-from fixfolio.core.tables.formats import decode_text
+from fixfolio.core.tables import TableError, decode_text
 
 _HSTORE_STRING = r'"((?:[^"\\]|\\.)*)"'
 _HSTORE_PAIR = re.compile(f"{_HSTORE_STRING}=>{_HSTORE_STRING}")
@@ -55,15 +54,16 @@ def _read_tags(properties: dict[str, Any]) -> dict[str, str]:
     # GDAL writes the tags without a column of their own to other_tags, as hstore text or JSON.
     other_tags = properties.get("other_tags") or properties.get("tags")
     if not isinstance(other_tags, dict):
-        other_tags = {
-            key: _HSTORE_ESCAPE.sub(r"\1", value)
-            for key, value in _HSTORE_PAIR.findall(str(other_tags))
-        }
+        other_tags = _parse_hstore(str(other_tags or ""))
     return {
         key: text
         for key, value in [*other_tags.items(), *properties.items()]
         if value is not None and (text := str(value).strip())
     }
+
+
+def _parse_hstore(text: str) -> dict[str, str]:
+    return {key: _HSTORE_ESCAPE.sub(r"\1", value) for key, value in _HSTORE_PAIR.findall(text)}
 
 
 def _get_osm_id(feature: Feature, tags: dict[str, str]) -> str:
@@ -81,7 +81,8 @@ def _compute_center(geometry: Geometry | None) -> dict[str, str]:
     if geometry is None or not geometry.coordinates:
         return {}
     vertices = _VERTICES.validate_python(_list_vertices(geometry.coordinates))
-    lngs, lats, *_ = zip(*vertices, strict=False)
+    lngs = [vertex[0] for vertex in vertices]
+    lats = [vertex[1] for vertex in vertices]
     return {"lat": str((min(lats) + max(lats)) / 2), "lng": str((min(lngs) + max(lngs)) / 2)}
 
 

@@ -10,7 +10,7 @@ from fixfolio.businesses.importing.records import SourceRecord
 from fixfolio.businesses.importing.report import ImportReport, Outcome
 from fixfolio.businesses.importing.table_reader import read_table_records
 from fixfolio.businesses.models import Business
-from fixfolio.core.tables.headers import normalize_label
+from fixfolio.core.tables import normalize_label
 
 GEOJSON_SUFFIXES = (".geojson", ".json")
 
@@ -52,11 +52,12 @@ async def _save_listings(
     first_locations: dict[UUID, str] = {}
     for record, listing in entries:
         keys = list_match_keys(record, listing)
-        business = next(filter(None, map(businesses_by_key.get, keys)), None)
+        business = next((businesses_by_key[key] for key in keys if key in businesses_by_key), None)
         if business is None:
             business = _create_business(db, listing, import_key=keys[0])
             report.add_outcome(record, Outcome.CREATED)
-            report.inactive_count += not business.active
+            if not business.active:
+                report.inactive_count += 1
         elif business.id in first_locations:
             reason = f"duplicate of {first_locations[business.id]}"
             report.add_outcome(record, Outcome.SKIPPED, reason)
@@ -75,7 +76,7 @@ def _create_business(db: AsyncSession, listing: ImportedListing, import_key: str
     business = Business(
         id=uuid4(),
         import_key=import_key,
-        active=bool(listing.phone or listing.website),
+        active=listing.has_contact_details,
         **listing.model_dump(exclude_none=True),
     )
     db.add(business)
@@ -85,7 +86,7 @@ def _create_business(db: AsyncSession, listing: ImportedListing, import_key: str
 def _update_business(business: Business, listing: ImportedListing) -> list[str]:
     """Copy the values of `listing` to `business` and return the names of the changed fields."""
     values = listing.model_dump(exclude_none=True)
-    if (listing.phone or listing.website) and business.deactivated_at is None:
+    if listing.has_contact_details and business.deactivated_at is None:
         values["active"] = True
     changed_fields = [name for name, value in values.items() if getattr(business, name) != value]
     for name in changed_fields:

@@ -1,5 +1,6 @@
 """Converts a source record to the values of a listing."""
 
+import re
 from collections.abc import Callable, Collection, Mapping
 
 from pydantic import BaseModel, ValidationError
@@ -7,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.accounts.schemas import collapse_whitespace
 from fixfolio.businesses.geometry import Position
-from fixfolio.businesses.importing.category_tags import parse_categories
+from fixfolio.businesses.importing.category_tags import list_unknown_categories, parse_categories
 from fixfolio.businesses.importing.opening_hours import format_opening_hours
 from fixfolio.businesses.importing.records import SourceRecord
 from fixfolio.businesses.importing.report import ImportReport
@@ -16,7 +17,7 @@ from fixfolio.businesses.schemas import BusinessName, Categories
 from fixfolio.businesses.websites import normalize_website
 from fixfolio.core.phone_numbers import normalize_phone_number
 from fixfolio.core.schemas import LongText, ShortText
-from fixfolio.core.tables.headers import normalize_label
+from fixfolio.core.tables import normalize_label
 
 UK_SOUTH_WEST = Position(49, -11)
 UK_NORTH_EAST = Position(61, 2.4)
@@ -24,6 +25,8 @@ UK_NORTH_EAST = Position(61, 2.4)
 COORDINATE_DECIMAL_PLACES = 6
 PHONE_KEYS = ("phone", "contact:phone", "mobile", "contact:mobile")
 WEBSITE_KEYS = ("website", "contact:website", "url")
+
+_VALUE_SEPARATOR = re.compile(r"[;\n]|, | / | or ")
 
 
 class ImportedListing(BaseModel):
@@ -41,6 +44,10 @@ class ImportedListing(BaseModel):
     website: ShortText | None
     is_independent: bool | None
 
+    @property
+    def has_contact_details(self) -> bool:
+        return bool(self.phone or self.website)
+
 
 class _ChainFlags(BaseModel):
     is_chain: bool | None = None
@@ -52,12 +59,13 @@ async def parse_listing(
 ) -> ImportedListing:
     """Return the listing in `record`, or raise ValueError or PostcodeNotFoundError."""
     tags = record.tags
-    if record.error or "name" not in tags:
-        raise ValueError(record.error or "name is missing")
+    if record.error:
+        raise ValueError(record.error)
+    if "name" not in tags:
+        raise ValueError("name is missing")
 
     def parse_optional_tag(normalize: Callable[[str], str], *keys: str) -> str | None:
-        # A tag can list several values, separated by semicolons.
-        text = _get_first_tag(tags, *keys).split(";")[0]
+        text, *_other_values = _VALUE_SEPARATOR.split(_get_first_tag(tags, *keys))
         try:
             return normalize(text) if text else None
         except ValueError as error:
@@ -65,6 +73,8 @@ async def parse_listing(
             return None
 
     categories = parse_categories(tags)
+    if unknown_names := list_unknown_categories(tags.get("category", "")):
+        report.add_warning(f"ignored unknown categories in {record.label}: {unknown_names}")
     position = await _resolve_position(db, tags)
     try:
         return ImportedListing(

@@ -3,16 +3,16 @@
 import re
 from collections.abc import Sequence
 
-from sqlalchemy import Text, any_, func, literal, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, any_, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.businesses.importing.listings import ImportedListing
 from fixfolio.businesses.importing.records import SourceRecord
 from fixfolio.businesses.models import Business
+from fixfolio.businesses.postcodes import FULL_POSTCODE_PATTERN
 
 _OSM_ID = re.compile(r"(node|way|relation)/\d+")
-_FULL_POSTCODE = re.compile(r"\w+ \w{3}")
 
 
 def list_match_keys(record: SourceRecord, listing: ImportedListing) -> list[str]:
@@ -32,21 +32,28 @@ async def lock_matching_businesses(
         select(Business)
         .where(
             (Business.import_key == any_(keys))
-            | func.lower(Business.name).in_(select(func.lower(func.unnest(names))))
+            | _normalize_name_sql(Business.name).in_(
+                select(_normalize_name_sql(func.unnest(names)))
+            )
         )
         .with_for_update(key_share=True)
     )
     businesses = result.all()
-    return {
-        **{key: business for business in businesses for key in _list_name_keys(business)},
-        **{business.import_key: business for business in businesses if business.import_key},
+    by_name_key = {key: business for business in businesses for key in _list_name_keys(business)}
+    by_import_key = {
+        business.import_key: business for business in businesses if business.import_key
     }
+    return by_name_key | by_import_key
+
+
+def _normalize_name_sql(name: SQLColumnExpression[str]) -> ColumnElement[str]:
+    return func.replace(func.lower(name), "’", "'")
 
 
 def _list_name_keys(listing: ImportedListing | Business) -> list[str]:
-    name = listing.name.casefold()
+    name = listing.name.casefold().replace("’", "'")
     # Three decimal places make a cell of about 100 m.
     keys = [f"{name}@{listing.lat:.3f},{listing.lng:.3f}"]
-    if _FULL_POSTCODE.fullmatch(listing.postcode or ""):
+    if re.fullmatch(FULL_POSTCODE_PATTERN, listing.postcode or ""):
         keys.append(f"{name}@{listing.postcode}")
     return keys

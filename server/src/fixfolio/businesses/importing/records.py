@@ -9,7 +9,7 @@ class SourceRecord:
     """Such as "row 4" or "feature 12"."""
     tags: dict[str, str]
     error: str | None = None
-    """Why `tags` cannot be trusted, if the reader found a defect."""
+    """Why the record is invalid, if its reader found an error."""
 
     @property
     def label(self) -> str:

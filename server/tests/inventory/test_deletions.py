@@ -36,6 +36,11 @@ async def test_write_to_deleted_item_is_answered_with_the_deletion(owner, delete
     result = await push_changes(owner.client, items=[{**deleted_item, "updatedAt": updated_at}])
 
     assert get_changes(result) == {"deletions": [build_deletion("item", deleted_item)]}
+
+
+async def test_newer_write_does_not_restore_a_deleted_item(owner, deleted_item):
+    await push_changes(owner.client, items=[{**deleted_item, "updatedAt": LATER_TIME}])
+
     assert (await pull_changes(owner.client))["items"] == []
 
 

@@ -21,10 +21,10 @@ def build_exif(orientation=1):
 
 
 def test_orientation_6_is_rotated_clockwise():
-    sideways_image = Image.new("L", (64, 32), "black")
-    sideways_image.paste("white", (0, 0, 32, 32))
+    rotated_image = Image.new("L", (64, 32), "black")
+    rotated_image.paste("white", (0, 0, 32, 32))
 
-    image = decode_image(process_content(encode_image(sideways_image, exif=build_exif(6))))
+    image = decode_image(process_content(encode_image(rotated_image, exif=build_exif(6))))
 
     assert image.size == (32, 64)
     assert (image.getpixel((16, 8)), image.getpixel((16, 56))) == (255, 0)
@@ -42,8 +42,8 @@ def test_metadata_is_stripped(size):
 def test_orientation_is_applied_despite_a_malformed_tag():
     exif = build_exif(6)
     exif[ExifTags.Base.Make] = "Camera"
-    make_entry, resolution_entry_of_text_type = b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02"
-    content = build_jpeg(64, 32, exif=exif).replace(make_entry, resolution_entry_of_text_type)
+    # Changes the id of the text tag Make (010F) to that of XResolution (011A), which is a number.
+    content = build_jpeg(64, 32, exif=exif).replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02")
 
     assert decode_image(process_content(content)).size == (32, 64)
 

@@ -18,6 +18,13 @@ def unwritable_directory(override_settings, tmp_path):
     return path
 
 
+@pytest.fixture
+async def exhausted_quota(owner, monkeypatch):
+    # An upload stores two sizes, so this quota holds one upload and not two.
+    monkeypatch.setattr(service, "MAX_ACCOUNT_PHOTO_BYTES", 3 * len(build_jpeg()))
+    await upload_photo(owner.client)
+
+
 async def test_upload_returns_the_dimensions(owner):
     response = await post_photo(owner.client, uuid4(), build_jpeg(2048, 16))
 
@@ -39,12 +46,19 @@ async def test_file_that_is_not_a_jpeg_returns_415(owner):
     assert get_error(response) == (415, "photo_not_jpeg")
 
 
-async def test_repeated_upload_keeps_the_first_photo(owner):
+async def test_repeated_upload_returns_the_first_result(owner):
     photo_id = await upload_photo(owner.client, build_jpeg(64, 48))
 
     response = await post_photo(owner.client, photo_id, build_jpeg(16, 16))
 
     assert response.json()["width"] == 64
+
+
+async def test_repeated_upload_keeps_the_first_file(owner):
+    photo_id = await upload_photo(owner.client, build_jpeg(64, 48))
+
+    await post_photo(owner.client, photo_id, build_jpeg(16, 16))
+
     assert decode_image((await owner.client.get(f"/photos/{photo_id}")).content).width == 64
 
 
@@ -75,14 +89,19 @@ async def test_upload_under_another_accounts_id_returns_404(owner, other_owner):
     assert get_error(response) == (404, "photo_not_found")
 
 
-async def test_upload_over_the_account_quota_is_refused_and_not_stored(owner, monkeypatch):
-    monkeypatch.setattr(service, "MAX_ACCOUNT_PHOTO_BYTES", 3 * len(build_jpeg()))
-    await upload_photo(owner.client)
-    photo_id = uuid4()
-
-    response = await post_photo(owner.client, photo_id)
+@pytest.mark.usefixtures("exhausted_quota")
+async def test_upload_over_the_account_quota_returns_413(owner):
+    response = await post_photo(owner.client, uuid4())
 
     assert get_error(response) == (413, "photo_quota_exceeded")
+
+
+@pytest.mark.usefixtures("exhausted_quota")
+async def test_upload_over_the_account_quota_is_not_stored(owner):
+    photo_id = uuid4()
+
+    await post_photo(owner.client, photo_id)
+
     assert (await owner.client.get(f"/photos/{photo_id}")).status_code == 404
 
 

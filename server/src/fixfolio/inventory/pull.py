@@ -17,9 +17,10 @@ async def load_changes(db: AsyncSession, owner_id: UUID, cursor: int) -> PullRes
     # Every revision up to state.revision is committed. A row that changes during this pull
     # moves above it and reaches the next pull, so no lock or snapshot is needed.
     state = await get_sync_state(db, owner_id)
-    last_revision, changes = state.revision, {}
+    last_revision = state.revision
+    changes: dict[str, object] = {}
     if cursor < state.revision:
-        last_revision = await _find_page_end(db, state, cursor)
+        last_revision = await _get_page_end(db, state, cursor)
         changes = await _load_revision_range(db, owner_id, cursor + 1, last_revision)
 
     return PullResponse.model_validate(
@@ -33,7 +34,7 @@ async def load_changes(db: AsyncSession, owner_id: UUID, cursor: int) -> PullRes
     )
 
 
-async def _find_page_end(db: AsyncSession, state: SyncState, cursor: int) -> int:
+async def _get_page_end(db: AsyncSession, state: SyncState, cursor: int) -> int:
     """Return the last revision of the page that starts after `cursor`."""
     revisions = union_all(
         *(

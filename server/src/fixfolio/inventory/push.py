@@ -44,6 +44,7 @@ async def _load_stored_versions(
     db: AsyncSession, owner_id: UUID, records: Sequence[SyncRecord]
 ) -> StoredVersions:
     keys = [key for record in records for key in (record.key, *record.parent_keys)]
+    # One statement reads both kinds of row: a tombstone is the one without an update time.
     tombstones = select(Tombstone.type, Tombstone.id, cast(None, DateTime(timezone=True))).where(
         Tombstone.owner_id == owner_id,
         or_(*(match_keys(Tombstone.id, record_type, keys) for record_type in RecordType)),

@@ -12,8 +12,8 @@ router = APIRouter(tags=["sync"])
 
 
 @router.put("/sync")
-async def push_changes(changes: PushRequest, owner: CurrentOwner, db: DbSession) -> PushResponse:
-    return await apply_changes(db, owner.id, changes)
+async def push_changes(body: PushRequest, owner: CurrentOwner, db: DbSession) -> PushResponse:
+    return await apply_changes(db, owner.id, body)
 
 
 @router.get("/sync")

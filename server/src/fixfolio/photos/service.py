@@ -48,7 +48,7 @@ async def get_uploaded_photo_files(
 
 
 async def lock_uploads(db: AsyncSession, uploader_id: UUID) -> None:
-    """Serialize writes to the files of `uploader_id` until the transaction ends."""
+    """Serialise writes to the files of `uploader_id` until the transaction ends."""
     lock_key = int.from_bytes(uploader_id.bytes[:8], signed=True)
     await db.execute(select(func.pg_advisory_xact_lock(lock_key)))
 

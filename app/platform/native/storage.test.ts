@@ -39,6 +39,18 @@ describe('keyValueStorage', () => {
       ]);
     },
   );
+
+  it('keeps each setMany call within the SQLite parameter limit', async () => {
+    const spy = jest.spyOn(database, 'setMany');
+
+    await createKeyValueStorage().setMany(entries);
+
+    expect(spy.mock.calls.map(([batch]) => Object.keys(batch))).toEqual([
+      keys.slice(0, 900),
+      keys.slice(900, 1800),
+      keys.slice(1800),
+    ]);
+  });
 });
 
 describe('secureStorage', () => {

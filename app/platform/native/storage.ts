@@ -3,14 +3,16 @@ import { SensitiveInfo } from 'react-native-sensitive-info';
 
 import type { KeyValueStorage, SecureStorage } from '../interfaces/storage';
 
-// Before Android 12, a SQLite statement takes at most 999 parameters.
-const MAX_KEYS_PER_QUERY = 900;
+// AsyncStorage binds every key of a call in one SQLite statement, which takes
+// at most 999 parameters before Android 12.
+const MAX_BATCH_SIZE = 900;
 
-function splitKeys(keys: string[]): string[][] {
-  const length = Math.ceil(keys.length / MAX_KEYS_PER_QUERY);
-  return Array.from({ length }, (_, index) =>
-    keys.slice(index * MAX_KEYS_PER_QUERY, (index + 1) * MAX_KEYS_PER_QUERY),
-  );
+function splitIntoBatches<T>(values: T[]): T[][] {
+  const batches = [];
+  for (let start = 0; start < values.length; start += MAX_BATCH_SIZE) {
+    batches.push(values.slice(start, start + MAX_BATCH_SIZE));
+  }
+  return batches;
 }
 
 export function createKeyValueStorage(): KeyValueStorage {
@@ -20,12 +22,18 @@ export function createKeyValueStorage(): KeyValueStorage {
     setItem: storage.setItem,
     removeItem: storage.removeItem,
     async getMany(keys) {
-      const batches = await Promise.all(splitKeys(keys).map(storage.getMany));
-      return Object.assign({}, ...batches);
+      const results = await Promise.all(
+        splitIntoBatches(keys).map(storage.getMany),
+      );
+      return Object.assign({}, ...results);
     },
-    setMany: storage.setMany,
+    async setMany(entries) {
+      for (const batch of splitIntoBatches(Object.entries(entries))) {
+        await storage.setMany(Object.fromEntries(batch));
+      }
+    },
     async removeMany(keys) {
-      await Promise.all(splitKeys(keys).map(storage.removeMany));
+      await Promise.all(splitIntoBatches(keys).map(storage.removeMany));
     },
     getAllKeys: storage.getAllKeys,
   };

@@ -10,6 +10,6 @@ export type LocationResult =
   { status: 'located'; coordinates: Coordinates } | { status: LocationFailure };
 
 export interface LocationService {
-  /** Requests the location permission first. */
+  /** Opens a system dialog only while the location permission is not granted. */
   getCurrentPosition(): Promise<LocationResult>;
 }

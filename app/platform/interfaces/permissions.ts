@@ -8,6 +8,7 @@ export type PermissionName =
 export type PermissionStatus = 'granted' | 'denied' | 'blocked';
 
 export interface PermissionService {
+  /** On Android, a blocked permission can be reported as `denied`. */
   check(name: PermissionName): Promise<PermissionStatus>;
   request(name: PermissionName): Promise<PermissionStatus>;
   openSettings(): Promise<void>;

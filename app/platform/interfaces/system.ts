@@ -6,6 +6,7 @@ export interface NetworkService {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
+/** On Android, a picker or a permission request also leaves the foreground. */
 export interface AppStateService {
   isForeground(): boolean;
   /** Calls listener on each change, not with the current value. */

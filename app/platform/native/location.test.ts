@@ -18,15 +18,28 @@ jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
 
+const POSITION = { coords: { latitude: 51.5, longitude: -0.1 } };
+
 it('returns the coordinates of the position', async () => {
   Geolocation.getCurrentPosition.mockImplementation(onSuccess =>
-    onSuccess({ coords: { latitude: 51.5, longitude: -0.1 } }),
+    onSuccess(POSITION),
   );
 
   expect(await location.getCurrentPosition()).toEqual({
     status: 'located',
     coordinates: { lat: 51.5, lng: -0.1 },
   });
+});
+
+it('opens no location settings dialog', async () => {
+  Geolocation.getCurrentPosition.mockImplementation(onSuccess =>
+    onSuccess(POSITION),
+  );
+
+  await location.getCurrentPosition();
+
+  const [, , options] = Geolocation.getCurrentPosition.mock.lastCall;
+  expect(options.showLocationDialog).toBe(false);
 });
 
 it.each(['denied', 'blocked'])(

@@ -36,7 +36,10 @@ function readPosition(): Promise<LocationResult> {
         accuracy: { android: 'balanced', ios: 'hundredMeters' },
         timeout: TIMEOUT_MS,
         maximumAge: MAX_POSITION_AGE_MS,
-        // Continue when the user declines Google's improved accuracy dialog.
+        // Closing Android's dialog counts as a return to the foreground, which
+        // would request the position, and so open the dialog, again.
+        showLocationDialog: false,
+        // Uses the available providers when Google Location Accuracy is off.
         forceRequestLocation: true,
       },
     ),

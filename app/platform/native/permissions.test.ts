@@ -1,9 +1,11 @@
 import { Platform } from 'react-native';
 import {
+  check,
   checkNotifications,
   PERMISSIONS,
   request,
   requestMultiple,
+  requestNotifications,
 } from 'react-native-permissions';
 
 import { permissions } from './permissions';
@@ -46,6 +48,7 @@ describe('on Android', () => {
   });
 
   it('accepts approximate location', async () => {
+    check.mockResolvedValueOnce('denied');
     requestMultiple.mockResolvedValueOnce({
       [PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION]: 'denied',
       [PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION]: 'granted',
@@ -53,4 +56,27 @@ describe('on Android', () => {
 
     expect(await permissions.request('location')).toBe('granted');
   });
+
+  it('does not request precise location once approximate location is granted', async () => {
+    check.mockResolvedValueOnce('granted');
+
+    await permissions.request('location');
+
+    expect(requestMultiple).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['denied', 'blocked'],
+    ['granted', 'granted'],
+  ])(
+    'maps the notification status %s to %s after a blocked request',
+    async (systemStatus, expectedStatus) => {
+      requestNotifications.mockResolvedValueOnce({ status: 'blocked' });
+      checkNotifications.mockResolvedValueOnce({ status: systemStatus });
+
+      await permissions.request('notifications');
+
+      expect(await permissions.check('notifications')).toBe(expectedStatus);
+    },
+  );
 });

@@ -41,6 +41,38 @@ const notificationHandler: PermissionHandler = {
   request: async () => (await requestNotifications(['alert', 'sound'])).status,
 };
 
+/** Android reveals that a permission is blocked only in the result of a request. */
+function cacheBlockedStatus(handler: PermissionHandler): PermissionHandler {
+  let isBlocked = false;
+  return {
+    async check() {
+      const status = await handler.check();
+      return status === 'denied' && isBlocked ? 'blocked' : status;
+    },
+    async request() {
+      const status = await handler.request();
+      isBlocked = status === 'blocked';
+      return status;
+    },
+  };
+}
+
+// Choosing "Approximate" grants only the coarse permission, which suffices.
+const androidLocationHandler: PermissionHandler = {
+  check: () => check(ACCESS_COARSE_LOCATION),
+  async request() {
+    // Another request would prompt for an upgrade to the fine permission.
+    if ((await check(ACCESS_COARSE_LOCATION)) === 'granted') {
+      return 'granted';
+    }
+    const statuses = await requestMultiple([
+      ACCESS_FINE_LOCATION,
+      ACCESS_COARSE_LOCATION,
+    ]);
+    return statuses[ACCESS_COARSE_LOCATION];
+  },
+};
+
 const IOS_HANDLERS: Record<PermissionName, PermissionHandler> = {
   camera: createHandler(PERMISSIONS.IOS.CAMERA),
   photoLibrary: createHandler(PERMISSIONS.IOS.PHOTO_LIBRARY),
@@ -55,18 +87,8 @@ const ANDROID_HANDLERS: Record<PermissionName, PermissionHandler> = {
     check: async () => 'granted',
     request: async () => 'granted',
   },
-  location: {
-    check: () => check(ACCESS_COARSE_LOCATION),
-    // Choosing "Approximate" grants only the coarse permission, which suffices.
-    async request() {
-      const statuses = await requestMultiple([
-        ACCESS_FINE_LOCATION,
-        ACCESS_COARSE_LOCATION,
-      ]);
-      return statuses[ACCESS_COARSE_LOCATION];
-    },
-  },
-  notifications: notificationHandler,
+  location: androidLocationHandler,
+  notifications: cacheBlockedStatus(notificationHandler),
 };
 
 function getHandler(name: PermissionName): PermissionHandler {

@@ -1,7 +1,36 @@
 import { useEffect } from 'react';
-import { useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationState,
+  useNavigation,
+} from '@react-navigation/native';
+import { shallowEqual } from 'react-redux';
 
-import { usePlatformServices } from '@app/platform';
+import { type NotificationTarget, usePlatformServices } from '@app/platform';
+
+function getTargetRoute({ type, id }: NotificationTarget) {
+  return type === 'item'
+    ? { name: 'ItemDetail', params: { itemId: id } }
+    : { name: 'Thread', params: { threadId: id } };
+}
+
+/**
+ * Places target directly above the tabs, because iOS would push it behind an
+ * open modal. A screen with unsaved changes asks before it is removed.
+ */
+function createOpenAction(state: NavigationState, target: NotificationTarget) {
+  const targetRoute = getTargetRoute(target);
+  const existingRoute = state.routes.find(
+    ({ name, params }) =>
+      name === targetRoute.name && shallowEqual(params, targetRoute.params),
+  );
+  const tabRoutes = state.routes.filter(({ name }) => name === 'Tabs');
+  return CommonActions.reset({
+    ...state,
+    index: 1,
+    routes: [...tabRoutes, existingRoute ?? targetRoute],
+  });
+}
 
 /** Opens the item or thread of a pressed notification, including the one that launched the app. */
 export function useNotificationNavigation(): void {
@@ -10,13 +39,9 @@ export function useNotificationNavigation(): void {
 
   useEffect(
     () =>
-      notifications.subscribeToPress(target => {
-        if (target.type === 'item') {
-          navigation.navigate('ItemDetail', { itemId: target.id });
-        } else {
-          navigation.navigate('Thread', { threadId: target.id });
-        }
-      }),
+      notifications.subscribeToPress(target =>
+        navigation.dispatch(state => createOpenAction(state, target)),
+      ),
     [navigation, notifications],
   );
 }

@@ -1,4 +1,4 @@
-module.exports = {
+const config = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     [
@@ -14,4 +14,15 @@ module.exports = {
     // The worklets plugin must run last.
     'react-native-worklets/plugin',
   ],
+};
+
+module.exports = api => {
+  const apiUrl = api.cache.using(() => process.env.FIXFOLIO_API_URL);
+  // Every request carries the session token, so a release build must use TLS.
+  if (api.env('production') && !apiUrl?.startsWith('https://')) {
+    throw new Error(
+      `FIXFOLIO_API_URL must use https in a release build, got ${apiUrl}`,
+    );
+  }
+  return config;
 };

@@ -7,7 +7,8 @@ import { createNativeServices } from '@app/platform/native';
 
 import { name as appName } from './app.json';
 
-const apiUrl = process.env.FIXFOLIO_API_URL ?? 'http://localhost:8000';
+const configuredUrl = process.env.FIXFOLIO_API_URL || 'http://localhost:8000';
+const apiUrl = configuredUrl.replace(/\/$/, '');
 const services = createNativeServices({ apiUrl });
 
 function Root() {

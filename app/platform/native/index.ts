@@ -1,6 +1,5 @@
 import type { PlatformServices } from '../PlatformServices';
 import { alerts } from './alerts';
-import { assertHttpsUrl } from './apiUrl';
 import { DateControl } from './DateControl';
 import { documents } from './documents';
 import { files } from './files';
@@ -23,9 +22,6 @@ export function createNativeServices({
 }: {
   apiUrl: string;
 }): PlatformServices {
-  if (!__DEV__) {
-    assertHttpsUrl(apiUrl);
-  }
   return {
     secureStorage,
     keyValueStorage: createKeyValueStorage(),

@@ -29,10 +29,6 @@ export function createBlobFileService(
   return {
     getUri: store.getUri,
     exists: async path => findPaths(path).length > 0,
-    async move(source, destination) {
-      await store.write(destination, readBlob(store, source));
-      await store.delete(source);
-    },
     copy: async (source, destination) =>
       store.write(destination, readBlob(store, source)),
     async remove(rootPath) {

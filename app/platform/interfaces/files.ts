@@ -21,7 +21,6 @@ export interface FileService {
   /** A URI for an Image source. */
   getUri(path: FilePath): string;
   exists(path: FilePath): Promise<boolean>;
-  move(source: FilePath, destination: FilePath): Promise<void>;
   copy(source: FilePath, destination: FilePath): Promise<void>;
   /** Removes a file, or a directory recursively. A missing path is ignored. */
   remove(path: FilePath): Promise<void>;

@@ -4,7 +4,7 @@ import {
   resetFileSystem,
 } from '@test/fakeFileAccess';
 
-import { files } from './files';
+import { files, moveFromUri } from './files';
 
 jest.mock('react-native-file-access', () => require('@test/fakeFileAccess'));
 
@@ -20,8 +20,8 @@ it('moves two files into a new directory concurrently', async () => {
   contentByPath.set('/Caches/a', 'A').set('/Caches/b', 'B');
 
   await Promise.all([
-    files.move('cache/a', 'documents/photos/a'),
-    files.move('cache/b', 'documents/photos/b'),
+    moveFromUri('file:///Caches/a', 'documents/photos/a'),
+    moveFromUri('file:///Caches/b', 'documents/photos/b'),
   ]);
 
   expect([...contentByPath.keys()]).toEqual([

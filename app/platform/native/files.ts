@@ -52,10 +52,6 @@ export async function moveFromUri(
   await FileSystem.mv(sourceUri, getAbsolutePath(destination));
 }
 
-function move(source: FilePath, destination: FilePath): Promise<void> {
-  return moveFromUri(getUri(source), destination);
-}
-
 /** A write goes to a temporary file first, so a failure leaves no partial file. */
 async function withTemporaryFile<T>(
   callback: (path: FilePath) => Promise<T>,
@@ -71,14 +67,13 @@ async function withTemporaryFile<T>(
 export const files: FileService = {
   getUri,
   exists,
-  move,
   copy: (source, destination) =>
     withTemporaryFile(async temporaryPath => {
       await FileSystem.cp(
         getAbsolutePath(source),
         getAbsolutePath(temporaryPath),
       );
-      await move(temporaryPath, destination);
+      await moveFromUri(getUri(temporaryPath), destination);
     }),
   remove,
   download: ({ url, headers, destination }) =>
@@ -86,7 +81,7 @@ export const files: FileService = {
       const path = getAbsolutePath(temporaryPath);
       const { ok, status } = await FileSystem.fetch(url, { headers, path });
       if (ok) {
-        await move(temporaryPath, destination);
+        await moveFromUri(getUri(temporaryPath), destination);
       }
       return { status };
     }),

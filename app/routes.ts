@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Category } from '@app/domain/categories';
+
 /** Carried from Find repair to Compose request, where it prefills the form. */
 export interface RequestContext {
   itemId?: string;
@@ -32,7 +34,8 @@ export type StackParamList = {
   };
   SyncStatus: undefined;
 
-  FindRepair: RequestContext | undefined;
+  /** `category` applies when `itemId` names a deleted item. */
+  FindRepair: (RequestContext & { category?: Category }) | undefined;
   SearchOptions: undefined;
   BusinessProfile: RequestContext & { businessId: string; distanceKm?: number };
   Listing: undefined;

@@ -54,6 +54,7 @@ div:has(> [role='tablist']) {
 
 /* react-native-web draws a small switch of its own. This gives it the shape it has on iOS. */
 div:has(> input[role='switch']) {
+  justify-content: center;
   width: 51px !important;
   height: 31px !important;
 
@@ -64,7 +65,6 @@ div:has(> input[role='switch']) {
   }
 
   > :nth-child(2) {
-    align-self: center;
     width: 27px !important;
     height: 27px !important;
     margin-left: 2px !important;

@@ -46,7 +46,13 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
     tsconfigPaths: true,
   },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS } } },
+  // The development server pre-bundles libraries with options of their own.
+  optimizeDeps: {
+    rolldownOptions: {
+      plugins: [createWorkletsPlugin()],
+      resolve: { extensions: EXTENSIONS },
+    },
+  },
   build: { minify: false, reportCompressedSize: false },
   server: {
     host: '127.0.0.1',

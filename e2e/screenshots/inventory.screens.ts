@@ -15,10 +15,14 @@ test('inventory', async ({ openDevice }) => {
   await page.getByRole('searchbox').waitFor();
   await captureScreen(page, 'inventory/list');
 
-  // An action sheet keeps the colour scheme in which it was opened.
-  await page.emulateMedia({ colorScheme: 'dark' });
   await pressButton(page, 'Priority');
   await captureScreen(page, 'inventory/list-priority-sheet');
+
+  // An action sheet keeps the colour scheme in which it was opened.
+  await pressButton(page, 'Cancel');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await pressButton(page, 'Priority');
+  await captureScreen(page, 'inventory/list-priority-sheet-dark');
 
   await pressButton(page, 'Fix now');
   await page.context().setOffline(true);

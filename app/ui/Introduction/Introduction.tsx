@@ -24,7 +24,12 @@ export function Introduction({ icons, title, message }: IntroductionProps) {
           {title}
         </Text>
       )}
-      <Text variant="callout" color="secondaryText" isCentered>
+      <Text
+        variant="callout"
+        color="secondaryText"
+        isCentered
+        style={styles.message}
+      >
         {message}
       </Text>
     </Section>
@@ -32,5 +37,6 @@ export function Introduction({ icons, title, message }: IntroductionProps) {
 }
 
 const styles = StyleSheet.create({
-  section: { paddingHorizontal: spacing.lg },
+  section: { alignItems: 'center', paddingHorizontal: spacing.lg },
+  message: { width: '100%', maxWidth: 320 },
 });

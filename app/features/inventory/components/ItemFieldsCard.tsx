@@ -6,11 +6,14 @@ import { formatMoney } from '@app/domain/money';
 import type { Item } from '@app/domain/records';
 import { Card, TextRow, ValueRow } from '@app/ui';
 
+// The navigation header may truncate a longer name, so the card repeats it.
+const MAX_HEADER_NAME_LENGTH = 16;
+
 export function ItemFieldsCard({ item }: { item: Item }) {
   const { t } = useTranslation('inventory');
+  const hasLongName = item.name.length > MAX_HEADER_NAME_LENGTH;
   const fields = [
-    // The header truncates a long name, so it is repeated in full.
-    { label: t('field.name'), value: item.name },
+    { label: t('field.name'), value: hasLongName ? item.name : null },
     { label: t('field.category'), value: getCategoryLabel(item.category) },
     { label: t('field.brand'), value: item.brand },
     { label: t('field.modelNumber'), value: item.modelNumber },

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '@app/data/hooks';
 import { spacing } from '@app/theme';
 import { DateField, FormCard, TextField } from '@app/ui';
 
@@ -8,12 +10,16 @@ import type { ItemFormControl } from '../forms/itemForm';
 
 export function PurchaseFields({ control }: { control: ItemFormControl }) {
   const { t } = useTranslation('inventory');
+  const today = useToday();
+  const purchaseDate = useWatch({ control, name: 'purchaseDate' });
+  const isFutureDate = purchaseDate !== null && purchaseDate > today;
 
   return (
     <FormCard
       control={control}
       fieldNames={['price.amount', 'price.currency', 'store']}
       title={t('itemForm.purchase')}
+      footer={isFutureDate ? t('itemForm.futurePurchaseDate') : undefined}
     >
       <DateField
         control={control}

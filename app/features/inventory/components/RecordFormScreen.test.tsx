@@ -38,6 +38,14 @@ describe.each([
     return result;
   }
 
+  it('closes after saving', async () => {
+    const { navigation } = await renderChangedForm();
+
+    await pressButton('Save');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('Tabs');
+  });
+
   it('deletes the record after confirmation', async () => {
     const { services, store } = await renderChangedForm();
     services.alerts.queueAnswer(true);

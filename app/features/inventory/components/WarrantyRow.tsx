@@ -27,6 +27,14 @@ function getTermLabels(
   today: CalendarDate,
 ): string[] {
   const t = i18n.getFixedT(null, 'inventory', 'warranty');
+  if (startDate > today) {
+    return [
+      t('starts', { date: formatDate(startDate) }),
+      endDate === null
+        ? t('lifetime')
+        : t('until', { date: formatDate(endDate) }),
+    ];
+  }
   if (endDate === null) {
     return [t('since', { date: formatDate(startDate) }), t('lifetime')];
   }

@@ -69,24 +69,23 @@ export type ItemFormOutput = z.output<typeof itemFormSchema>;
 export type ItemFormControl = Control<ItemFormValues, unknown, ItemFormOutput>;
 
 export function getItemFormValues(
-  item: Item | undefined,
+  item: Partial<Item> & Pick<Item, 'currency'>,
   photos: LocalPhoto[],
-  defaultCurrency: string,
 ): ItemFormValues {
   return {
-    name: item?.name ?? '',
-    category: item?.category ?? null,
-    brand: item?.brand ?? '',
-    modelNumber: item?.modelNumber ?? '',
-    serialNumber: item?.serialNumber ?? '',
-    purchaseDate: item?.purchaseDate ?? null,
+    name: item.name ?? '',
+    category: item.category ?? null,
+    brand: item.brand ?? '',
+    modelNumber: item.modelNumber ?? '',
+    serialNumber: item.serialNumber ?? '',
+    purchaseDate: item.purchaseDate ?? null,
     price: {
-      amount: item?.purchasePrice ?? '',
-      currency: item?.currency ?? defaultCurrency,
+      amount: item.purchasePrice ?? '',
+      currency: item.currency,
     },
-    store: item?.store ?? '',
-    fixPriority: item?.fixPriority ?? 'fine',
-    conditionNotes: item?.conditionNotes ?? '',
+    store: item.store ?? '',
+    fixPriority: item.fixPriority ?? 'fine',
+    conditionNotes: item.conditionNotes ?? '',
     conditionPhotos: photos.filter(photo => photo.kind !== 'receipt'),
     receiptPhotos: photos.filter(photo => photo.kind === 'receipt'),
   };

@@ -1,7 +1,6 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { CalendarDate } from '@app/domain/dates';
 import { MAX_LINE_LENGTH, MAX_TEXT_LENGTH } from '@app/domain/limits';
 import {
   type LocalPhoto,
@@ -44,13 +43,12 @@ export type RepairFormControl = Control<
 >;
 
 export function getRepairFormValues(
-  repair: Partial<Repair>,
+  repair: Partial<Repair> & Pick<Repair, 'date'>,
   photos: LocalPhoto[],
-  today: CalendarDate,
 ): RepairFormValues {
   return {
     description: repair.description ?? '',
-    date: repair.date ?? today,
+    date: repair.date,
     businessId: repair.businessId ?? null,
     businessName: repair.businessName ?? '',
     outcome: repair.outcome ?? 'fixed',

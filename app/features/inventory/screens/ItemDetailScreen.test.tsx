@@ -78,6 +78,16 @@ it.each([
   },
 );
 
+it('shows the start date of a warranty that has not started', async () => {
+  await renderDetail({
+    warranties: [
+      buildWarranty({ itemId, startDate: '2098-03-01', endDate: '2099-03-01' }),
+    ],
+  });
+
+  expect(screen.getByText('Starts 1 Mar 2098')).toBeOnTheScreen();
+});
+
 it('shows the total spent on repairs', async () => {
   await renderDetail({
     repairs: [

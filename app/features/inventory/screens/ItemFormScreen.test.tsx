@@ -38,6 +38,15 @@ describe('fields', () => {
     ]);
   });
 
+  it('warns about a purchase date in the future', async () => {
+    await renderScreen(ItemFormScreen);
+    await pressButton('Add date: Purchase date');
+
+    await fillField('Purchase date', '2099-03-01');
+
+    expect(screen.getByText(/date is in the future/)).toBeOnTheScreen();
+  });
+
   it('shows every error at once', async () => {
     await renderScreen(ItemFormScreen);
     await fillField('Price', 'abc');

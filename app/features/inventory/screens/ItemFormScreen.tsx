@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '@app/data/hooks';
@@ -20,6 +18,7 @@ import {
   type ItemFormOutput,
   itemFormSchema,
 } from '../forms/itemForm';
+import { useRecordForm } from '../hooks/useRecordForm';
 import { useRecordId } from '../hooks/useRecordId';
 
 export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
@@ -33,9 +32,10 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
   const [initialPhotos] = useState(() =>
     itemPhotos.filter(photo => photo.repairId === null),
   );
-  const form = useForm({
-    resolver: zodResolver(itemFormSchema),
-    defaultValues: getItemFormValues(item, initialPhotos, locale.getCurrency()),
+  const form = useRecordForm({
+    schema: itemFormSchema,
+    defaultValues: getItemFormValues({ currency: locale.getCurrency() }, []),
+    values: item && getItemFormValues(item, initialPhotos),
   });
   const { control } = form;
   const isEditing = itemId !== undefined;

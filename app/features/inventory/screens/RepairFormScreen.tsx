@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PhotoCard } from '@app/components/photos';
@@ -25,6 +24,7 @@ import {
   type RepairFormOutput,
 } from '../forms/repairForm';
 import { useMarkFineOffer } from '../hooks/useMarkFineOffer';
+import { useRecordForm } from '../hooks/useRecordForm';
 import { useRecordId } from '../hooks/useRecordId';
 
 export function RepairFormScreen({ route }: ScreenProps<'RepairForm'>) {
@@ -42,13 +42,13 @@ export function RepairFormScreen({ route }: ScreenProps<'RepairForm'>) {
     itemPhotos.filter(photo => photo.repairId === id),
   );
   const currency = item?.currency ?? locale.getCurrency();
-  const form = useForm({
-    resolver: zodResolver(createRepairFormSchema(currency)),
+  const form = useRecordForm({
+    schema: createRepairFormSchema(currency),
     defaultValues: getRepairFormValues(
-      repair ?? { businessId: business?.id, businessName: business?.name },
-      initialPhotos,
-      today,
+      { date: today, businessId: business?.id, businessName: business?.name },
+      [],
     ),
+    values: repair && getRepairFormValues(repair, initialPhotos),
   });
   const { control } = form;
   const photosField = useController({ control, name: 'photos' }).field;

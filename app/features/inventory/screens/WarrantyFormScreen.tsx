@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useToday } from '@app/data/hooks';
@@ -23,6 +21,7 @@ import {
   type WarrantyFormOutput,
   warrantyFormSchema,
 } from '../forms/warrantyForm';
+import { useRecordForm } from '../hooks/useRecordForm';
 import { useRecordId } from '../hooks/useRecordId';
 import { useReminderState } from '../hooks/useReminderState';
 
@@ -36,11 +35,10 @@ export function WarrantyFormScreen({ route }: ScreenProps<'WarrantyForm'>) {
   const itemPhotos = useItemPhotos(itemId);
   const warranty = useWarranty(warrantyId);
   const id = useRecordId(warrantyId);
-  const form = useForm({
-    resolver: zodResolver(warrantyFormSchema),
-    defaultValues: warranty
-      ? getWarrantyFormValues(warranty, itemPhotos)
-      : getNewWarrantyFormValues(item, today),
+  const form = useRecordForm({
+    schema: warrantyFormSchema,
+    defaultValues: getNewWarrantyFormValues(item, today),
+    values: warranty && getWarrantyFormValues(warranty, itemPhotos),
   });
   const { control } = form;
   const reminderState = useReminderState(control);

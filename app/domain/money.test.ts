@@ -17,6 +17,11 @@ describe('parseMoney', () => {
     ['6,000', 'JPY', '6000'],
     ['６０００', 'JPY', '6000'],
     ['12.345', 'KWD', '12.345'],
+    ['$20', 'AUD', '20'],
+    ['US$20', 'USD', '20'],
+    ['JP¥6,000', 'JPY', '6000'],
+    ['20 zł', 'PLN', '20'],
+    ['£20 GBP', 'GBP', '20'],
   ])('reads %j in %s as %s', (text, currency, amount) => {
     expect(parseMoney(text, currency)).toEqual({ amount });
   });
@@ -32,9 +37,21 @@ describe('parseMoney', () => {
     '1,2,3',
     '0,500',
     '12 34',
-    '20 USD',
+    '20k',
+    '-£5',
   ])('refuses %j', text => {
     expect(parseMoney(text, 'GBP')).toEqual({ error: 'invalid' });
+  });
+
+  it.each([
+    ['$20', 'GBP'],
+    ['20 €', 'GBP'],
+    ['20 usd', 'GBP'],
+    ['£20', 'EUR'],
+    ['US$20', 'AUD'],
+    ['$20 USD', 'AUD'],
+  ])('refuses %j in %s as another currency', (text, currency) => {
+    expect(parseMoney(text, currency)).toEqual({ error: 'wrong_currency' });
   });
 
   it('reports a point before three digits as ambiguous', () => {

@@ -4,7 +4,8 @@ import { MAX_MONEY_INTEGER_DIGITS } from './limits';
 export type Money = string;
 
 export type ParseMoneyResult =
-  { amount: Money } | { error: 'invalid' | 'ambiguous' | 'too_large' };
+  | { amount: Money }
+  | { error: 'invalid' | 'ambiguous' | 'too_large' | 'wrong_currency' };
 
 const MAX_FRACTION_DIGITS = 4;
 
@@ -18,24 +19,40 @@ const AMOUNT_PATTERNS = [
 const THREE_DECIMALS_PATTERN = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+)\.(\d{3})$/;
 // In a currency with two decimals, 12.345 is either 12345 or a mistyped 12.34.
 const AMBIGUOUS_AMOUNT_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
-const CURRENCY_SYMBOL_PATTERN = /^\p{Sc}|\p{Sc}$/u;
+// A label is a currency symbol or a word at either end, such as £, US$ or GBP.
+const LABEL_PATTERN = /^[\p{L}\p{Sc}]+|[\p{L}\p{Sc}]+$/gu;
+const CURRENCY_LABEL_PATTERN = /\p{Sc}|^[A-Z]{3}$/u;
 
-function createCurrencyFormat(currency: string): Intl.NumberFormat {
-  return new Intl.NumberFormat('en-GB', { style: 'currency', currency });
+function createCurrencyFormat(
+  currency: string,
+  options?: Intl.NumberFormatOptions,
+): Intl.NumberFormat {
+  return new Intl.NumberFormat('en-GB', {
+    style: 'currency',
+    currency,
+    ...options,
+  });
 }
 
-function removeCurrency(text: string, currency: string): string {
-  const amountText = text.normalize('NFKC').toUpperCase().trim();
-  const hasCode =
-    amountText.startsWith(currency) || amountText.endsWith(currency);
-  return amountText
-    .replace(hasCode ? currency : CURRENCY_SYMBOL_PATTERN, '')
-    .trim();
+function splitLabels(text: string): { labels: string[]; amountText: string } {
+  const normalizedText = text.normalize('NFKC').toUpperCase().trim();
+  return {
+    labels: normalizedText.match(LABEL_PATTERN) ?? [],
+    amountText: normalizedText.replace(LABEL_PATTERN, '').trim(),
+  };
 }
 
-/** currency must be three capital letters. */
-export function parseMoney(text: string, currency: string): ParseMoneyResult {
-  const amountText = removeCurrency(text, currency);
+/** The code and symbols of `currency`: for USD, they are USD, US$ and $. */
+function getCurrencyLabels(currency: string): string[] {
+  return (['code', 'symbol', 'narrowSymbol'] as const).flatMap(
+    currencyDisplay => {
+      const format = createCurrencyFormat(currency, { currencyDisplay });
+      return splitLabels(format.format(0)).labels;
+    },
+  );
+}
+
+function parseAmount(amountText: string, currency: string): ParseMoneyResult {
   const { maximumFractionDigits } =
     createCurrencyFormat(currency).resolvedOptions();
   if (
@@ -64,17 +81,30 @@ export function parseMoney(text: string, currency: string): ParseMoneyResult {
   };
 }
 
+/** `currency` must be three capital letters. */
+export function parseMoney(text: string, currency: string): ParseMoneyResult {
+  const { labels, amountText } = splitLabels(text);
+  const result = parseAmount(amountText, currency);
+  const expectedLabels = getCurrencyLabels(currency);
+  const unexpectedLabel = labels.find(label => !expectedLabels.includes(label));
+  if ('error' in result || unexpectedLabel === undefined) {
+    return result;
+  }
+  const isCurrency = CURRENCY_LABEL_PATTERN.test(unexpectedLabel);
+  return { error: isCurrency ? 'wrong_currency' : 'invalid' };
+}
+
 export function formatMoney(amount: Money, currency: string): string {
   return createCurrencyFormat(currency).format(Number(amount));
 }
 
-/** amount in ten-thousandths, for exact sums and comparisons. */
+/** `amount` in ten-thousandths, for exact sums and comparisons. */
 export function toScaledInteger(amount: Money): bigint {
   const [integer, fraction = ''] = amount.split('.');
   return BigInt(`${integer}${fraction.padEnd(MAX_FRACTION_DIGITS, '0')}`);
 }
 
-/** The amounts must share one currency. */
+/** All `amounts` must share one currency. */
 export function sumMoney(amounts: Money[]): Money {
   const digits = amounts
     .reduce((sum, amount) => sum + toScaledInteger(amount), 0n)

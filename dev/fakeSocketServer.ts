@@ -11,7 +11,7 @@ type NewMessage = Omit<Message, 'sequence'>;
 
 /**
  * `drop` stores the message and closes the connection before the ack, `ignore`
- * acts like a half-open connection, and `refuse` answers with message.error.
+ * sends no reply, and `refuse` replies with `message.error`.
  */
 export type SendOutcome = 'ack' | 'drop' | 'ignore' | { refuse: string };
 
@@ -19,12 +19,15 @@ export interface FakeSocketServer {
   readonly apiUrl: string;
   /** The stored messages of all threads, each id once. */
   readonly messages: Message[];
+  /** Every received frame except pings. */
   readonly receivedEvents: Schemas['ClientEvent'][];
   /** The path and query of every handshake, refused ones included. */
   readonly handshakeUrls: string[];
-  /** Decides the next message.send frames, which are acked by default. */
+  /** Sets the outcomes of the next `message.send` frames. The default is `ack`. */
   queueOutcomes(...outcomes: SendOutcome[]): void;
   setRefusingConnections(isRefusing: boolean): void;
+  /** Makes the open connections half-open: they accept frames and never reply. */
+  ignoreOpenConnections(): void;
   getConnectionCount(): number;
   dropConnections(): void;
   /** Assigns the next sequence of the thread. A known id returns its message. */
@@ -35,7 +38,7 @@ export interface FakeSocketServer {
 
 const HOST = '127.0.0.1';
 
-/** Speaks the protocol of /ws on a free port, treating every client as senderRole. */
+/** Speaks the protocol of /ws on a free port, treating every client as `senderRole`. */
 export async function startFakeSocketServer(
   senderRole: Role = 'owner',
 ): Promise<FakeSocketServer> {
@@ -101,18 +104,25 @@ export async function startFakeSocketServer(
     }
   }
 
+  function handleEvent(socket: WebSocket, event: Schemas['ClientEvent']): void {
+    if (event.type === 'ping') {
+      sendEvent(socket, { type: 'pong' });
+      return;
+    }
+    receivedEvents.push(event);
+    if (event.type === 'message.send') {
+      handleSend(socket, event);
+    }
+  }
+
   function dropConnections(): void {
     server.clients.forEach(socket => socket.terminate());
   }
 
   server.on('connection', socket =>
-    socket.on('message', frame => {
-      const event: Schemas['ClientEvent'] = JSON.parse(String(frame));
-      receivedEvents.push(event);
-      if (event.type === 'message.send') {
-        handleSend(socket, event);
-      }
-    }),
+    socket.on('message', frame =>
+      handleEvent(socket, JSON.parse(String(frame))),
+    ),
   );
   await once(server, 'listening');
 
@@ -125,6 +135,8 @@ export async function startFakeSocketServer(
     setRefusingConnections(isRefusing) {
       isRefusingConnections = isRefusing;
     },
+    ignoreOpenConnections: () =>
+      server.clients.forEach(socket => socket.removeAllListeners('message')),
     getConnectionCount: () => server.clients.size,
     dropConnections,
     storeMessage,

@@ -11,6 +11,7 @@ import { installSocketSafeTimers } from '@test/fakeMessaging';
 import {
   ACK_TIMEOUT_MS,
   createSocketClient,
+  PING_INTERVAL_MS,
   type SocketClient,
 } from './socketClient';
 
@@ -28,7 +29,9 @@ let server: FakeSocketServer;
 let client: SocketClient;
 
 function waitForOpenCount(count: number) {
-  return waitFor(() => expect(onOpen).toHaveBeenCalledTimes(count));
+  return waitFor(() => expect(onOpen).toHaveBeenCalledTimes(count), {
+    timeout: 60_000,
+  });
 }
 
 function openConnection() {
@@ -111,7 +114,7 @@ describe('sendMessage', () => {
     });
   });
 
-  it('rejects and reconnects after the ack timeout', async () => {
+  it('rejects after the ack timeout', async () => {
     await openConnection();
     server.queueOutcomes('ignore');
 
@@ -119,7 +122,16 @@ describe('sendMessage', () => {
     jest.advanceTimersByTime(ACK_TIMEOUT_MS);
 
     await expect(delivery).rejects.toMatchObject({ code: 'network' });
+  });
+
+  it('reconnects after the ack timeout', async () => {
+    await openConnection();
+    server.queueOutcomes('ignore');
+
+    void Promise.allSettled([client.sendMessage(MESSAGE)]);
     await waitForOpenCount(2);
+
+    expect(server.handshakeUrls).toHaveLength(2);
   });
 
   it('rejects on disconnect while it waits for the connection', async () => {
@@ -152,6 +164,26 @@ describe('connection', () => {
       '/ws?token=token-1',
       '/ws?token=token-2',
     ]);
+  });
+
+  it('replaces a half-open connection while idle', async () => {
+    await openConnection();
+
+    server.ignoreOpenConnections();
+    await waitForOpenCount(2);
+
+    expect(server.handshakeUrls).toHaveLength(2);
+  });
+
+  it('keeps an idle connection whose pings are answered', async () => {
+    await openConnection();
+    const endTime = Date.now() + 2 * PING_INTERVAL_MS;
+
+    await waitFor(() => expect(Date.now()).toBeGreaterThan(endTime), {
+      timeout: 60_000,
+    });
+
+    expect(server.handshakeUrls).toHaveLength(1);
   });
 
   it('retries when the token request fails', async () => {

@@ -11,10 +11,10 @@ type MessageSendEvent = Schemas['MessageSendEvent'];
 
 export type ReadMark = Omit<Schemas['MarkThreadReadEvent'], 'type'>;
 
-/** A server event that is not the answer to a frame from this socket. */
+/** A server event that is not the reply to a frame from this socket. */
 export type BroadcastEvent = Exclude<
   Schemas['ServerEvent'],
-  { type: 'message.ack' | 'message.error' }
+  { type: 'message.ack' | 'message.error' | 'pong' }
 >;
 
 interface SocketClientOptions {
@@ -27,12 +27,12 @@ interface SocketClientOptions {
 }
 
 export interface SocketClient {
-  /** Replaces the current connection at once, then reconnects with backoff. */
+  /** Replaces the current connection at once. After a drop, it reconnects with backoff. */
   connect(): void;
   disconnect(): void;
   /**
-   * One delivery attempt, which waits for the connection to open. Rejects with
-   * the server's code, or with `network` when no ack arrives.
+   * Sends `message` once, waiting for the connection to open if necessary.
+   * Rejects with the server's error code, or with `network` when no ack arrives.
    */
   sendMessage(message: Omit<MessageSendEvent, 'type'>): Promise<Message>;
   /** Returns false when the connection is not open. */
@@ -47,6 +47,8 @@ interface PendingSend {
 }
 
 export const ACK_TIMEOUT_MS = 10_000;
+export const PING_INTERVAL_MS = 25_000;
+const PONG_TIMEOUT_MS = 10_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 30_000;
@@ -60,6 +62,7 @@ export function createSocketClient({
 }: SocketClientOptions): SocketClient {
   const pendingSends = new Map<string | null, PendingSend>();
   let socket: ReconnectingWebSocket | null = null;
+  let heartbeatTimer: ReturnType<typeof setTimeout>;
 
   // React Native's URL ignores the protocol setter.
   const getUrl = async () =>
@@ -69,7 +72,19 @@ export function createSocketClient({
     return socket?.send(JSON.stringify(event)) ?? false;
   }
 
+  // A half-open connection never reports a close, so only a missing pong reveals it.
+  function sendPing(): void {
+    sendFrame({ type: 'ping' });
+    heartbeatTimer = setTimeout(connect, PONG_TIMEOUT_MS);
+  }
+
+  function schedulePing(): void {
+    clearTimeout(heartbeatTimer);
+    heartbeatTimer = setTimeout(sendPing, PING_INTERVAL_MS);
+  }
+
   function handleOpen(): void {
+    schedulePing();
     pendingSends.forEach(pendingSend => {
       pendingSend.isTransmitted = sendFrame(pendingSend.event);
     });
@@ -77,6 +92,7 @@ export function createSocketClient({
   }
 
   function handleClose(): void {
+    clearTimeout(heartbeatTimer);
     pendingSends.forEach(({ isTransmitted, reject }) => {
       if (isTransmitted) {
         reject(createNetworkError('socket closed before message.ack'));
@@ -85,6 +101,7 @@ export function createSocketClient({
   }
 
   function handleFrame(frame: { data: string }): void {
+    schedulePing();
     const event: Schemas['ServerEvent'] = JSON.parse(frame.data);
     if (event.type === 'message.ack') {
       pendingSends.get(event.id)?.resolve(event.message);
@@ -92,26 +109,31 @@ export function createSocketClient({
       pendingSends
         .get(event.id)
         ?.reject(new AppError(event.code, event.detail));
-    } else {
+    } else if (event.type !== 'pong') {
       onEvent(event);
     }
   }
 
-  function disconnect(): void {
+  function closeSocket(): void {
+    clearTimeout(heartbeatTimer);
     socket?.close();
     socket = null;
+  }
+
+  function disconnect(): void {
+    closeSocket();
     pendingSends.forEach(({ reject }) =>
       reject(createNetworkError('socket disconnected before message.send')),
     );
   }
 
-  // A new instance, because partysocket's reconnect() waits out a running delay.
+  // Creates a new instance, because partysocket's `reconnect` does not cancel a pending backoff.
   function connect(): void {
-    socket?.close();
+    closeSocket();
     socket = new ReconnectingWebSocket(getUrl, null, {
       WebSocket,
       connectionTimeout: CONNECTION_TIMEOUT_MS,
-      // The jitter spreads out the clients of a server that restarts.
+      // The jitter keeps clients from all reconnecting at once after a server restart.
       minReconnectionDelay: MIN_RECONNECT_DELAY_MS * (1 + Math.random()),
       maxReconnectionDelay: MAX_RECONNECT_DELAY_MS,
       reconnectionDelayGrowFactor: 2,
@@ -125,7 +147,7 @@ export function createSocketClient({
   function handleAckTimeout(messageId: string): void {
     const detail = `no message.ack within ${ACK_TIMEOUT_MS} ms`;
     pendingSends.get(messageId)?.reject(createNetworkError(detail));
-    // A half-open connection accepts frames and never reports a close.
+    // The connection may be half-open.
     connect();
   }
 

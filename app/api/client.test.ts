@@ -1,3 +1,4 @@
+import { buildUser } from '@test/factories/records';
 import {
   createFakeApi,
   FAKE_API_URL,
@@ -6,7 +7,7 @@ import {
 } from '@test/fakeApi';
 
 import { createApiClient } from './client';
-import { getErrorMessage } from './errors';
+import { getErrorMessage, SessionClosedError } from './errors';
 
 function setUpClient(overrides = {}) {
   const fakeApi = createFakeApi();
@@ -87,6 +88,14 @@ it('calls onUnauthorized when the server refuses the token', async () => {
   await expect(client.GET('/account')).rejects.toThrow();
 
   expect(onUnauthorized).toHaveBeenCalledTimes(1);
+});
+
+it('rejects a response that arrives after the token was replaced', async () => {
+  const { client, fakeApi, getToken } = setUpClient();
+  getToken.mockReturnValueOnce('earlier-token');
+  fakeApi.on('get', '/account', () => buildUser());
+
+  await expect(client.GET('/account')).rejects.toThrow(SessionClosedError);
 });
 
 it('ignores the refusal of a token that has since been replaced', async () => {

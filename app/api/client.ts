@@ -2,9 +2,14 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { paths } from '@app/generated/api';
 
-import { type ApiError, createNetworkError, readApiError } from './errors';
+import {
+  type ApiError,
+  createNetworkError,
+  readApiError,
+  SessionClosedError,
+} from './errors';
 
-/** Rejects with an ApiError unless the response status is 2xx. */
+/** Rejects with an `ApiError` unless the response status is 2xx. */
 export type ApiClient = Client<paths>;
 
 interface ApiClientOptions {
@@ -19,7 +24,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 const UPLOAD_PATHS = ['/photos', '/imports/preview'];
 
-// React Native has neither AbortSignal.timeout nor AbortSignal.any.
+// React Native has neither `AbortSignal.timeout` nor `AbortSignal.any`.
 async function fetchWithTimeout(
   fetch: ApiClientOptions['fetch'],
   request: Request,
@@ -57,12 +62,15 @@ export function createApiClient({
       request.headers.set('Authorization', getAuthHeaders(token).Authorization);
     }
     const response = await fetchWithTimeout(fetch, request);
-    if (response.ok) {
+    const error = response.ok ? null : await readApiError(response);
+    // A late response must neither reach the next session's cache nor end that session.
+    if (token !== null && token !== getToken()) {
+      throw new SessionClosedError();
+    }
+    if (error === null) {
       return response;
     }
-    const error = await readApiError(response);
-    // A late response to an earlier session must not end the current one.
-    if (error.status === 401 && token !== null && token === getToken()) {
+    if (error.status === 401 && token !== null) {
       onUnauthorized(error);
     }
     throw error;
@@ -71,7 +79,7 @@ export function createApiClient({
   return createClient<paths>({ baseUrl: apiUrl, fetch: sendRequest });
 }
 
-/** openapi-fetch types `data` as optional, but ApiClient rejects on an error. */
+/** openapi-fetch types `data` as optional, but it is present because `ApiClient` rejects on an error. */
 export async function getResponseData<Data>(
   result: Promise<{ data?: Data }>,
 ): Promise<Data> {

@@ -2,13 +2,20 @@ import { z } from 'zod';
 
 import { i18n } from '@app/i18n';
 
-/** An error whose code has a message in the `errors` namespace. */
+/** An error whose `code` has a message in the `errors` namespace. */
 export class AppError extends Error {
   readonly code: string;
 
   constructor(code: string, message: string) {
     super(message);
     this.code = code;
+  }
+}
+
+/** Rejects an operation whose session ended before it completed. */
+export class SessionClosedError extends AppError {
+  constructor() {
+    super('unauthorized', 'The session ended during the operation');
   }
 }
 
@@ -87,6 +94,7 @@ export function translateErrorCode(code: string): string {
   return i18n.t(`errors:${code}`, { defaultValue: i18n.t('errors:unknown') });
 }
 
+/** The text for the user. It states the wait of a rate limit that ends within an hour. */
 export function getErrorMessage(error: unknown): string {
   const minuteCount =
     error instanceof ApiError ? Math.ceil(error.retryAfterSeconds / 60) : 0;

@@ -36,7 +36,7 @@ export function DataProvider({
     return dataLayer.stop;
   }, [dataLayer]);
 
-  // Unreadable storage must reach the error boundary, not look like no data.
+  // A storage failure goes to the error boundary; an empty inventory would look like data loss.
   if (startError) {
     throw startError;
   }

@@ -38,7 +38,7 @@ export const { networkChanged, foregroundChanged, todayChanged } =
 export const { selectIsOnline, selectIsForeground, selectToday } =
   deviceSlice.selectors;
 
-/** Whether action reports a reconnect or a return to the foreground. */
+/** Whether `action` reports a reconnect or a return to the foreground. */
 export function isResumeAction(action: Action): boolean {
   return isAnyOf(networkChanged, foregroundChanged)(action) && action.payload;
 }

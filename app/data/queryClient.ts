@@ -19,7 +19,7 @@ declare module '@tanstack/react-query' {
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
 const MAX_QUERY_RETRIES = 2;
-// A code unit takes at most 3 bytes, and Android can fail on a value over 2 MB.
+// AsyncStorage on Android can fail on a value over 2 MB, and a code unit takes up to 3 bytes.
 const MAX_PERSISTED_LENGTH = 600_000;
 
 const infiniteDataSchema = z.object({
@@ -31,7 +31,7 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
-        // A collected query would also leave the persisted cache.
+        // A garbage-collected query would also be removed from the offline cache.
         gcTime: Infinity,
         retry: (failureCount, error) =>
           failureCount < MAX_QUERY_RETRIES && isTransientError(error),
@@ -68,7 +68,7 @@ function clearError(query: PersistedQuery): PersistedQuery {
   };
 }
 
-/** Keeps the most recently updated queries that fit MAX_PERSISTED_LENGTH. */
+/** Keeps the most recently updated queries that fit in `MAX_PERSISTED_LENGTH`. */
 function serializeClient(client: PersistedClient): string {
   let totalLength = 0;
   const queries = client.clientState.queries

@@ -20,7 +20,7 @@ export function rootReducer(
   state: RootState | undefined,
   action: UnknownAction,
 ): RootState {
-  // Every slice except device belongs to the user and resets with the session.
+  // Every slice except `device` belongs to the user and resets with the session.
   return combinedReducer(
     sessionEnded.match(action) ? { device: state?.device } : state,
     action,

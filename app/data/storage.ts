@@ -1,19 +1,18 @@
 import type { z } from 'zod';
 
-import { AppError } from '@app/api/errors';
+import { AppError, SessionClosedError } from '@app/api/errors';
 import type { KeyValueStorage } from '@app/platform';
 
 const FORMAT_VERSION = 1;
 
-/** One user's keys. A value that fails its schema is skipped, never removed. */
+/** One user's keys. A read skips a value that does not match `schema` and leaves it stored. */
 export interface UserStorage {
   read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null>;
   readAll<Value>(
     keyPrefix: string,
     schema: z.ZodType<Value>,
-    onUnreadable?: () => void,
-  ): Promise<Value[]>;
-  /** Writes all values in one transaction. */
+  ): Promise<{ values: Value[]; unreadableCount: number }>;
+  /** Writes in insertion order, in one transaction per 900 values. */
   write(valuesByKey: Record<string, unknown>): Promise<void>;
   remove(keys: string[]): Promise<void>;
 }
@@ -22,7 +21,7 @@ export function encodeValue(value: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, value });
 }
 
-/** Returns null when text is absent, malformed or in another format version. */
+/** Returns null when `text` is absent, malformed or in another format version. */
 export function decodeValue<Value>(
   text: string | null,
   schema: z.ZodType<Value>,
@@ -39,14 +38,8 @@ export function throwStorageError(cause: unknown): never {
   throw new AppError('storage_failed', String(cause));
 }
 
-export class SessionClosedError extends AppError {
-  constructor() {
-    super('unauthorized', 'The session ended during the operation');
-  }
-}
-
-export function assertSessionOpen(signal?: AbortSignal): void {
-  if (signal?.aborted) {
+export function assertSessionOpen(signal: AbortSignal): void {
+  if (signal.aborted) {
     throw new SessionClosedError();
   }
 }
@@ -62,15 +55,15 @@ async function findKeys(
   return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 }
 
-/** Every operation rejects once signal is aborted, also one in progress. */
+/** Once `signal` is aborted, every operation rejects, including one in progress. */
 export function createUserStorage(
   storage: KeyValueStorage,
   userId: string,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): UserStorage {
   const userPrefix = getUserPrefix(userId);
 
-  async function runWhileOpen<Result>(operation: () => Promise<Result>) {
+  async function runInSession<Result>(operation: () => Promise<Result>) {
     assertSessionOpen(signal);
     const result = await operation();
     assertSessionOpen(signal);
@@ -79,32 +72,30 @@ export function createUserStorage(
 
   return {
     async read(key, schema) {
-      const text = await runWhileOpen(() => storage.getItem(userPrefix + key));
+      const text = await runInSession(() => storage.getItem(userPrefix + key));
       return decodeValue(text, schema);
     },
-    async readAll(keyPrefix, schema, onUnreadable) {
-      const textsByKey = await runWhileOpen(async () =>
+    async readAll(keyPrefix, schema) {
+      const textsByKey = await runInSession(async () =>
         storage.getMany(await findKeys(storage, userPrefix + keyPrefix)),
       );
-      const values = Object.values(textsByKey).map(text =>
-        decodeValue(text, schema),
-      );
-      if (values.includes(null)) {
-        onUnreadable?.();
-      }
-      return values.filter(value => value !== null);
+      const texts = Object.values(textsByKey);
+      const values = texts
+        .map(text => decodeValue(text, schema))
+        .filter(value => value !== null);
+      return { values, unreadableCount: texts.length - values.length };
     },
     write(valuesByKey) {
       const entries = Object.entries(valuesByKey).map(([key, value]) => [
         userPrefix + key,
         encodeValue(value),
       ]);
-      return runWhileOpen(() =>
+      return runInSession(() =>
         storage.setMany(Object.fromEntries(entries)).catch(throwStorageError),
       );
     },
     remove: keys =>
-      runWhileOpen(() => storage.removeMany(keys.map(key => userPrefix + key))),
+      runInSession(() => storage.removeMany(keys.map(key => userPrefix + key))),
   };
 }
 

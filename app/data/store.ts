@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 
 import { createApiClient } from '@app/api/client';
+import { SessionClosedError } from '@app/api/errors';
 import type { Unsubscribe } from '@app/platform';
 
 import { startMessagingListeners } from './messaging/listeners';
@@ -13,7 +14,6 @@ import { startReminderListeners } from './reminders/listeners';
 import { rootReducer } from './rootReducer';
 import { endRefusedSession, restoreSession } from './session/lifecycle';
 import { startSessionListeners } from './session/listeners';
-import { SessionClosedError } from './storage';
 import { startSyncListeners } from './sync/listeners';
 import type {
   AppDispatch,
@@ -40,7 +40,8 @@ export interface DataLayer {
   stop(): void;
 }
 
-function logListenerError(error: unknown): void {
+/** A background task is expected to stop with `SessionClosedError` at sign-out. */
+function logBackgroundError(error: unknown): void {
   if (!(error instanceof SessionClosedError)) {
     console.error(error);
   }
@@ -51,7 +52,7 @@ function createStore(extra: StoreExtra): AppStore {
     RootState,
     AppDispatch,
     StoreExtra
-  >({ extra, onError: logListenerError });
+  >({ extra, onError: logBackgroundError });
   startSessionListeners(startListening);
   startSyncListeners(startListening);
   startReminderListeners(startListening);
@@ -84,7 +85,8 @@ export function createDataLayer({
       apiUrl,
       fetch: services.transport.fetch,
       getToken: () => (scope && !scope.signal.aborted ? scope.token : null),
-      onUnauthorized: error => store.dispatch(endRefusedSession(error.code)),
+      onUnauthorized: error =>
+        store.dispatch(endRefusedSession(error.code)).catch(logBackgroundError),
     }),
     getUserScope() {
       if (scope === undefined) {

@@ -14,7 +14,7 @@ import type { UserScope } from './userScope';
 
 export type { RootState };
 
-/** The store uses no component, so that it also runs in plain Node. */
+/** Omits the components, so that benchmarks and tests can run the store in Node. */
 export type StoreServices = Omit<PlatformServices, 'DateControl' | 'MapView'>;
 
 export interface StoreExtra {

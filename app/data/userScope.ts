@@ -8,18 +8,19 @@ import {
 
 /**
  * The resources of one session. A task captures the scope when it starts and
- * persists before it dispatches, so a late result reaches no other account.
+ * writes to `storage` before it dispatches. After `close` that write rejects,
+ * so a late result cannot enter the state of the next account.
  */
 export interface UserScope {
   userId: string;
   token: string;
   storage: UserStorage;
   directory: FilePath;
-  /** For temporary files, such as exports. Wiped together with directory. */
+  /** For temporary files, such as exports. Removed together with `directory`. */
   cacheDirectory: FilePath;
-  /** Aborted by close. */
+  /** Aborted by `close`. */
   signal: AbortSignal;
-  /** Runs the tasks that share lockName in order, and none after close. */
+  /** Runs `task` after the earlier tasks with the same `lockName`. Rejects after `close`. */
   runExclusive<Result>(
     lockName: string,
     task: () => Promise<Result>,

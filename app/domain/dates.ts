@@ -10,7 +10,7 @@ export interface TimeSpan {
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
-/** The date of instant in the device's time zone. */
+/** The date of `instant` in the device's time zone. */
 export function toCalendarDate(instant: Date | string | number): CalendarDate {
   return dayjs(instant).format(CALENDAR_DATE_FORMAT);
 }

@@ -71,7 +71,7 @@ export interface LocalPhoto extends Photo, PhotoFile, SyncFields {
   uploadErrorCode: string | null;
 }
 
-/** A deletion made on this device. Its id is that of the deleted record. */
+/** A deletion made on this device. Its `id` is that of the deleted record. */
 export interface Tombstone extends SyncFields {
   type: 'tombstone';
   id: string;
@@ -87,7 +87,7 @@ export function getItemId(record: InventoryRecord): string {
   return record.type === 'item' ? record.id : record.itemId;
 }
 
-/** The ids whose deletion removes record: its own and those of its parents. */
+/** The ids whose deletion removes `record`: its own and those of its parents. */
 export function getCascadeIds(record: InventoryRecord): string[] {
   const repairId = record.type === 'photo' ? record.repairId : null;
   return [record.id, getItemId(record), ...(repairId ? [repairId] : [])];

@@ -47,7 +47,7 @@ export function getItemSearchText(item: Item): string {
   return searchText;
 }
 
-/** Keeps the entries that contain every word of query, in any order. */
+/** Keeps the entries that contain every word of `query`, in any order. */
 export function filterByQuery<Entry extends { searchText: string }>(
   entries: Entry[],
   query: string,

@@ -2,7 +2,6 @@ import dayjs from 'dayjs';
 
 import type { components } from '@app/generated/api';
 
-import type { Item } from './records';
 import type { WarrantyStatus } from './warranties';
 
 type Schemas = components['schemas'];
@@ -12,6 +11,9 @@ export type Message = Schemas['Message'];
 export type ItemSnapshot = NonNullable<Thread['itemSnapshot']>;
 export type ReportReason = Schemas['ReportReason'];
 export type Role = Message['senderRole'];
+
+/** The item of a request as the business saw it. The item may since have been deleted. */
+export type RequestItem = ItemSnapshot & { id: string };
 
 export type ThreadAccess =
   'open' | 'closed' | 'blockedBySelf' | 'blockedByOther';
@@ -68,7 +70,7 @@ export function isReplyOverdue(thread: Thread, now: number): boolean {
 
 /** An unshared serial number is left out here, so it never leaves the device. */
 export function createItemSnapshot(
-  item: Item,
+  item: Omit<ItemSnapshot, 'warrantyStatus' | 'issue'>,
   request: {
     warrantyStatus: WarrantyStatus;
     issue: string;
@@ -87,13 +89,13 @@ export function createItemSnapshot(
   };
 }
 
-/** Joins issue and notes as consecutive sentences. */
+/** Joins `issue` and `notes` as consecutive sentences. */
 export function buildRequestBody(issue: string, notes: string): string {
   const separator = /[\p{L}\p{N}]$/u.test(issue.trim()) ? '. ' : ' ';
   return [issue.trim(), notes.trim()].filter(Boolean).join(separator);
 }
 
-/** Recovers the notes from a result of buildRequestBody. */
+/** Recovers the notes from a result of `buildRequestBody`. */
 export function getRequestNotes(body: string, issue: string): string {
   return body.startsWith(issue)
     ? body.slice(issue.length).replace(/^\.? /, '')

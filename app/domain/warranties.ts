@@ -60,7 +60,7 @@ export function getWarrantyStatus(
   return endDate <= byEndDate || isInLastMonth ? 'expiring' : 'active';
 }
 
-/** Within a status: the expiring one that ends first, else the longest one. */
+/** Of two expiring warranties, the one that ends first wins. In any other tie, the one that ends last wins. */
 function takesPrecedence(cover: ItemCover, other: ItemCover): boolean {
   if (cover.warrantyStatus !== other.warrantyStatus) {
     return (
@@ -113,7 +113,7 @@ export function getReminderTime(endDate: CalendarDate): Date {
   return time;
 }
 
-/** The first end date whose reminder time is after now. */
+/** The first end date whose reminder time is after `now`. */
 export function getFirstRemindableEndDate(now: Date): CalendarDate {
   const endDate = addDays(toCalendarDate(now), EXPIRING_DAYS);
   return getReminderTime(endDate) > now ? endDate : addDays(endDate, 1);

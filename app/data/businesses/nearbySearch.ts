@@ -105,7 +105,7 @@ export function usePostcodeLookup(): (
     const typedSearch = { ...filter, origin: typedOrigin };
     const page = await fetchPage(api, typedSearch, FIRST_PAGE_CURSOR);
     const origin = { ...typedOrigin, postcode: page.postcode ?? postcode };
-    // A query that setQueryData creates takes its meta from the defaults.
+    // A query that `setQueryData` creates takes its `meta` from the defaults.
     queryClient.setQueryDefaults(businessKeys.searches, { meta: QUERY_META });
     queryClient.setQueryData<SearchData>(
       businessKeys.search({ ...filter, origin }),

@@ -29,7 +29,7 @@ const DEFAULT_PREFERENCES: SearchPreferences = {
 /** The origin and filter of the user's last search, kept across restarts. */
 export function useSearchPreferences(): SearchPreferencesState {
   const queryClient = useQueryClient();
-  const { storage } = useUserScope();
+  const { storage, runExclusive } = useUserScope();
 
   const { data, isError } = useQuery({
     queryKey: businessKeys.preferences,
@@ -46,10 +46,12 @@ export function useSearchPreferences(): SearchPreferencesState {
         businessKeys.preferences,
         (current = DEFAULT_PREFERENCES) => ({ ...current, ...changes }),
       );
-      // With storage full the search still runs; it is only not remembered.
-      storage.write({ [STORAGE_KEY]: updated }).catch(() => undefined);
+      // If the write fails, the preferences still apply until the app restarts.
+      runExclusive(STORAGE_KEY, () =>
+        storage.write({ [STORAGE_KEY]: updated }),
+      ).catch(() => undefined);
     },
-    [queryClient, storage],
+    [queryClient, runExclusive, storage],
   );
 
   return {

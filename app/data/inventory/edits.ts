@@ -17,7 +17,7 @@ import {
   saveRecord,
 } from './localChanges';
 
-/** The fields that a form edits. Without an id, saving creates a record. */
+/** The fields that a form edits. Without an `id`, saving creates a record. */
 type RecordInput<Fields> = Omit<Fields, 'id' | 'updatedAt'> & { id?: string };
 
 type ItemInput = RecordInput<Omit<Item, 'importKey'>>;
@@ -53,14 +53,14 @@ export function setFixPriority(
   });
 }
 
-/** Leaves the item's updatedAt alone, so an edit on another device still wins. */
+/** Keeps the item's `updatedAt`, so that this cannot overwrite an edit from another device. */
 export function addItemPhotos(id: string, photos: FormPhoto[]): SaveThunk {
   return saveRecord(id, { photos }, state =>
     requireRecord(state.inventory.item, id),
   );
 }
 
-/** A new receiptPhoto is added to the item; a replaced one stays with it. */
+/** Adds a new `receiptPhoto` to the item's photos. A replaced receipt stays among them. */
 export function saveWarranty({
   warranty: { id = generateUuid(), ...fields },
   receiptPhoto,

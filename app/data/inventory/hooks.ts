@@ -27,7 +27,7 @@ import {
 interface InventoryList {
   sections: InventorySection[];
   entries: InventoryEntry[];
-  /** Of the whole inventory, whatever the filter. */
+  /** Counts the whole inventory and ignores the filter. */
   counts: InventoryCounts;
 }
 

@@ -11,7 +11,8 @@ import { commitChanges } from './persistence';
 import { selectImportKeys } from './selectors';
 import { inventoryEdited } from './slice';
 
-const ITEMS_PER_BATCH = 500;
+// With their warranties, these fit in one storage transaction.
+const ITEMS_PER_BATCH = 250;
 
 export function isNewImport(
   item: Item,
@@ -21,8 +22,9 @@ export function isNewImport(
 }
 
 /**
- * Saves the items that no earlier import added and resolves to their count. An
- * item shares a batch with its warranties, so a failed import can be repeated.
+ * Saves the `items` that no earlier import added and resolves to their count.
+ * An item is committed together with its warranties, so repeating an
+ * interrupted import adds exactly what is missing.
  */
 export function importItems(
   { items, warranties }: { items: Item[]; warranties: Warranty[] },

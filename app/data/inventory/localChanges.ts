@@ -16,7 +16,7 @@ import { commitChanges } from './persistence';
 import { findCascadedRecords, selectInventoryRecords } from './selectors';
 import { inventoryEdited } from './slice';
 
-/** The photos of a form when it opened and when it is saved. */
+/** `initialPhotos` are those that a form opened with, and `photos` those that it saves. */
 export interface PhotoEdit {
   initialPhotos?: readonly FormPhoto[];
   photos?: readonly FormPhoto[];
@@ -24,7 +24,7 @@ export interface PhotoEdit {
 
 type EditFields = typeof LOCAL_SYNC_FIELDS & { updatedAt: string };
 
-/** The fields that mark an edit of previous, timed by the server's clock. */
+/** Marks a record as edited. `updatedAt` follows the server's clock and is later than that of `previous`. */
 export function getEditFields(
   state: RootState,
   previous?: InventoryRecord,
@@ -72,7 +72,7 @@ function buildPhotoRecord(
   };
 }
 
-/** Editing a rejected record also requeues the children rejected with it. */
+/** The server rejects the children of a rejected record, so an edit of `parent` queues them again. */
 function requeueChildren(
   state: RootState,
   parent: InventoryRecord,
@@ -127,7 +127,7 @@ export function saveRecord(
       }
       await dispatch(commitChanges(scope, getChanges));
     } catch (error) {
-      // Any other error can follow the write, whose records need their files.
+      // After any other error the records may be stored, and then they need their files.
       if (['storage_failed', 'record_deleted'].includes(getErrorCode(error))) {
         await dispatch(removePhotoFiles(copiedPhotos));
       }

@@ -1,9 +1,10 @@
-import { buildItem, buildUser } from '@test/factories/records';
+import { buildItem, buildPhoto, buildUser } from '@test/factories/records';
 import { pickPhotos } from '@test/pickPhotos';
 import { startTestStore } from '@test/store';
 import { waitForSync } from '@test/waitForState';
 
 import { saveItem } from './edits';
+import { deleteRecord } from './localChanges';
 import { selectInventoryRecords } from './selectors';
 
 const UNREADABLE_KEY = `users/${buildUser().id}/records/item/unreadable`;
@@ -43,6 +44,23 @@ it('pulls from cursor 0 to recover an unreadable record', async () => {
   expect(api.getRequests('get', '/sync').at(-1)?.query).toEqual({
     cursor: '0',
   });
+});
+
+it('completes at start-up a deletion that was interrupted after its tombstone', async () => {
+  const { services, store, restart } = await startTestStore({
+    isOnline: false,
+    items: [item],
+    photos: [buildPhoto({ itemId: item.id })],
+  });
+  jest
+    .spyOn(services.keyValueStorage, 'removeMany')
+    .mockRejectedValueOnce(new Error('Process terminated'));
+  await expect(store.dispatch(deleteRecord(item))).rejects.toThrow();
+
+  const restarted = await restart();
+
+  expect(selectInventoryRecords(restarted.store.getState())).toEqual([]);
+  expect(services.files.listAllPaths()).toEqual([]);
 });
 
 it('keeps the file of a photo whose save fails after the write', async () => {

@@ -5,6 +5,7 @@ import type { UserScope } from '@app/data/userScope';
 import type { LocalRecord } from '@app/domain/records';
 
 import { localRecordSchema } from './schemas';
+import { findCascadedRecords } from './selectors';
 import { changesCommitted, inventoryLoaded, type RecordChanges } from './slice';
 
 const KEY_PREFIX = 'records/';
@@ -22,26 +23,9 @@ export function writeRecords(
   );
 }
 
-export function loadInventory(
-  scope: UserScope,
-): AppThunk<Promise<{ hasUnreadableRecords: boolean }>> {
-  return async dispatch => {
-    let hasUnreadableRecords = false;
-    const records = await scope.storage.readAll(
-      KEY_PREFIX,
-      localRecordSchema,
-      () => {
-        hasUnreadableRecords = true;
-      },
-    );
-    dispatch(inventoryLoaded(records));
-    return { hasUnreadableRecords };
-  };
-}
-
 /**
- * The only way to change records. getChanges runs under a lock, so it sees every
- * earlier commit, and the state changes only after storage has.
+ * The only way to change records. `getChanges` runs under a lock, so it sees
+ * every earlier commit. The state is updated only after the storage write.
  */
 export function commitChanges(
   scope: UserScope,
@@ -60,4 +44,29 @@ export function commitChanges(
         removePhotoFiles(removed.filter(record => record.type === 'photo')),
       );
     });
+}
+
+/** A tombstone is written before its records are removed, and the app can be terminated in between. */
+function completeInterruptedDeletions(
+  scope: UserScope,
+): AppThunk<Promise<void>> {
+  return commitChanges(scope, state => ({
+    saved: [],
+    removed: findCascadedRecords(state, Object.keys(state.inventory.tombstone)),
+  }));
+}
+
+export function loadInventory(
+  scope: UserScope,
+): AppThunk<Promise<{ hasUnreadableRecords: boolean }>> {
+  return async dispatch => {
+    const { values: records, unreadableCount } = await scope.storage.readAll(
+      KEY_PREFIX,
+      localRecordSchema,
+    );
+    dispatch(inventoryLoaded(records));
+    // Full storage must not prevent start-up. A later pull also completes the deletions.
+    await dispatch(completeInterruptedDeletions(scope)).catch(() => undefined);
+    return { hasUnreadableRecords: unreadableCount > 0 };
+  };
 }

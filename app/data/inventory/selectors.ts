@@ -31,7 +31,7 @@ const selectRepairs = createSelector(
   table => Object.values(table).sort(compareRepairsNewestFirst),
 );
 
-// Photo ids are time-ordered, which keeps the picking order within one save.
+// Photo ids are UUIDv7, so photos with equal `updatedAt` stay in the order they were picked.
 export const selectPhotos = createSelector(
   (state: RootState) => state.inventory.photo,
   table =>
@@ -47,7 +47,7 @@ export const selectInventoryRecords = createSelector(
   (...tables): InventoryRecord[] => tables.flat(),
 );
 
-/** In push order. Tombstones go first, as they free the account's quota. */
+/** In push order. Tombstones go first, because deletions free the account's record quota. */
 export const selectLocalRecords = createSelector(
   [(state: RootState) => state.inventory.tombstone, selectInventoryRecords],
   (tombstones, records): LocalRecord[] => [
@@ -92,7 +92,7 @@ export const selectImportKeys = createSelector(
   items => new Set(items.flatMap(({ id, importKey }) => [id, importKey ?? id])),
 );
 
-/** The records with one of deletedIds, and their children. */
+/** The records whose id is in `deletedIds`, and their children. */
 export function findCascadedRecords(
   state: RootState,
   deletedIds: string[],

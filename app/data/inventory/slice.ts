@@ -11,7 +11,7 @@ export type InventoryState = {
   [Row in LocalRecord as Row['type']]: Record<string, Row>;
 };
 
-/** Applied in order: a record in both lists ends up removed. */
+/** `removed` is applied after `saved`, so a record in both lists is removed. */
 export interface RecordChanges {
   saved: LocalRecord[];
   removed?: LocalRecord[];
@@ -49,5 +49,5 @@ const inventorySlice = createSlice({
 export const inventoryReducer = inventorySlice.reducer;
 export const { inventoryLoaded, changesCommitted } = inventorySlice.actions;
 
-/** Follows the changes that the user made, but not those from the server. */
+/** Dispatched after a change by the user, but not after one from the server. */
 export const inventoryEdited = createAction('inventory/inventoryEdited');

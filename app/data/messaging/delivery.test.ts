@@ -91,7 +91,7 @@ describe('delivery', () => {
     );
   });
 
-  it('uses up no attempt while offline', async () => {
+  it('counts no attempt while offline', async () => {
     const device = await startDevice();
     await device.sendMessage();
 
@@ -170,7 +170,7 @@ describe('failure', () => {
     });
   });
 
-  it('holds back only the thread of the failed message', async () => {
+  it('blocks only the thread of the failed message', async () => {
     const device = await startDevice();
     device.server.queueOutcomes({ refuse: 'rate_limited' });
     await device.sendMessage();
@@ -283,7 +283,7 @@ describe('photos', () => {
     expect(device.threads).toEqual([]);
   });
 
-  it('delivers a queued message after storage has filled up', async () => {
+  it('delivers a queued message when storage is full', async () => {
     const device = await startDevice({ isOnline: false });
     await device.sendMessage({ photos: await pickPhotos(device) });
     await jest.advanceTimersByTimeAsync(0);

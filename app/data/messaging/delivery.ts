@@ -26,7 +26,7 @@ import { cacheCreatedThread, refreshThreads } from './threadCache';
 interface DeliveryContext {
   scope: UserScope;
   socket: SocketClient;
-  /** Rejects when the session ends first. */
+  /** Resolves after `durationMs`, or rejects if the session ends earlier. */
   delay: (durationMs: number) => Promise<void>;
 }
 
@@ -39,7 +39,7 @@ function createThread(
   request: ThreadRequest,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, queryClient }) => {
-    // The server shares the profile's number, which must be the one that was typed.
+    // The server shares the number in the profile, so `newPhone` is saved there first.
     if (
       request.newPhone &&
       request.newPhone !== selectUser(getState())?.phone
@@ -113,7 +113,7 @@ function recordFailure(
   return async (dispatch, getState) => {
     assertSessionOpen(scope.signal);
     const message = selectQueuedMessage(getState(), messageId);
-    // An attempt that ends offline is not counted.
+    // An attempt that fails because the device went offline is not counted.
     if (!message || !selectIsOnline(getState())) {
       return;
     }
@@ -125,7 +125,7 @@ function recordFailure(
   };
 }
 
-/** Stops at a failed message, because a later one must not overtake it. */
+/** Stops at a failed message, because a later one must not be delivered before it. */
 function flushThreadQueue(
   context: DeliveryContext,
   threadId: string,

@@ -3,14 +3,14 @@ import { i18n } from '@app/i18n';
 
 const t = i18n.getFixedT(null, 'messaging');
 
-/** The name of the side that role is talking to. */
+/** The name of the other participant in `thread`, as seen by `role`. */
 export function getParticipantName(thread: Thread, role: Role): string {
   return role === 'owner'
     ? thread.businessName
     : (thread.ownerName ?? t('customer'));
 }
 
-/** Leads with the part that tells role's threads apart, since the end can be truncated. */
+/** The end can be truncated, so an owner sees the business first and a business sees the item first. */
 export function formatThreadTitle(thread: Thread, role: Role): string {
   const name = getParticipantName(thread, role);
   const itemName = thread.itemSnapshot?.name;

@@ -56,7 +56,7 @@ function updateConnection(socket: SocketClient, state: RootState): void {
   }
 }
 
-// Defaults also apply to a query that setQueryData creates, unlike its options.
+/** A query that `setQueryData` creates takes its `meta` from the defaults. */
 function setPersistenceDefaults(queryClient: QueryClient): void {
   for (const queryKey of [threadKeys.details, messageKeys.lists]) {
     queryClient.setQueryDefaults(queryKey, { meta: { persist: true } });
@@ -75,7 +75,7 @@ function createSessionSocket(): AppThunk<SocketClient> {
     });
 }
 
-/** Adds the listeners that use socket, and removes them when scope closes. */
+/** Adds the listeners that use `socket`, and removes them when `scope` closes. */
 function startSocketListeners(
   startListening: AppStartListening,
   scope: UserScope,

@@ -37,16 +37,22 @@ export function useMessages(threadId: string) {
   const messages = useMemo(() => flattenMessagePages(query.data), [query.data]);
   const queue = useAppSelector(state => selectThreadQueue(state, threadId));
 
-  // The thread is refetched after every event and reconnect, which reveals a gap.
+  // `thread` is refetched after every event and reconnect, so it shows when messages are missing.
   const lastSequence = thread?.lastMessage?.sequence ?? 0;
-  const isBehind = lastSequence > (messages.at(-1)?.sequence ?? 0);
+  const hasMissingMessages = lastSequence > (messages.at(-1)?.sequence ?? 0);
   useEffect(() => {
-    if (isBehind) {
+    if (hasMissingMessages) {
       void dispatch(catchUpMessages(threadId, lastSequence));
     }
-  }, [dispatch, isBehind, threadId, lastSequence, threadQuery.dataUpdatedAt]);
+  }, [
+    dispatch,
+    hasMissingMessages,
+    threadId,
+    lastSequence,
+    threadQuery.dataUpdatedAt,
+  ]);
 
-  // A message whose every ack was lost has failed, yet the server has it.
+  // If every ack was lost, a message is marked as failed although the server has it.
   const deliveredId = queue.find(
     message =>
       isFailed(message) && messages.some(({ id }) => id === message.id),

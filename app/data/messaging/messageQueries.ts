@@ -39,7 +39,7 @@ export function getMessageListQuery(api: ApiClient, threadId: string) {
     initialPageParam: undefined as number | undefined,
     getNextPageParam: ({ hasMore, messages }) =>
       hasMore ? messages[0]?.sequence : undefined,
-    // catchUpMessages fetches only what is missing.
+    // `catchUpMessages` fetches only what is missing.
     refetchOnReconnect: false,
     refetchOnWindowFocus: false,
   });
@@ -61,7 +61,7 @@ function getHighestSequence(
   return data && (data.pages[0]?.messages.at(-1)?.sequence ?? 0);
 }
 
-/** Ignores a message that is already cached or that would leave a gap. */
+/** Ignores a `message` that is already cached or that would leave a gap. */
 export function cacheMessage(queryClient: QueryClient, message: Message): void {
   const highestSequence =
     getHighestSequence(queryClient, message.threadId) ?? 0;
@@ -84,7 +84,7 @@ export function cacheMessage(queryClient: QueryClient, message: Message): void {
   );
 }
 
-/** Fetches from the highest cached sequence to lastSequence. Never rejects. */
+/** Fetches from the highest cached sequence to `lastSequence`. Never rejects. */
 export function catchUpMessages(
   threadId: string,
   lastSequence: number,

@@ -79,7 +79,7 @@ describe('message notification', () => {
 
   it.each([
     ['when the setting is off', { messageNotificationsEnabled: false }],
-    ['for a message from a colleague', { role: 'business' }],
+    ['for a message from the user’s own side', { role: 'business' }],
   ])('is not displayed %s', async (_condition, user) => {
     const { notifications, handleMessage } = await startPermittedDevice(user);
 

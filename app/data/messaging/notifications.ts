@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { selectIsForeground } from '@app/data/deviceSlice';
-import { requestReminderPermission } from '@app/data/reminders/permission';
+import { requestNotificationPermission } from '@app/data/permissions/notifications';
 import { selectUser } from '@app/data/session/slice';
 import type { AppThunk, RootState } from '@app/data/types';
 import { getOtherRole, type Message } from '@app/domain/threads';
@@ -82,8 +82,7 @@ export function requestMessagePermission(): AppThunk<Promise<void>> {
         selectUser(getState())?.messageNotificationsEnabled
       ) {
         await storage.write({ [PERMISSION_REQUESTED_KEY]: true });
-        // Reminders share the permission, and are scheduled once it is granted.
-        await dispatch(requestReminderPermission());
+        await dispatch(requestNotificationPermission());
       }
     });
   };

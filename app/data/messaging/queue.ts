@@ -18,7 +18,7 @@ import {
 } from './slice';
 
 export interface NewMessage {
-  /** Submitting an id again has no effect. */
+  /** A message whose `id` is already queued is ignored. */
   id: string;
   threadId: string;
   body: string;
@@ -40,11 +40,12 @@ export function enqueueMessage({
 }: NewMessage): AppThunk<Promise<void>> {
   return (dispatch, getState, { getUserScope }) => {
     const scope = getUserScope();
-    const photoIds = photos.map(() => generateUuid());
+    const copies = photos.map(photo => ({ photo, id: generateUuid() }));
+    const photoIds = copies.map(({ id }) => id);
 
     async function storeMessage(): Promise<void> {
-      for (const [index, photo] of photos.entries()) {
-        await dispatch(copyPhoto(photo, photoIds[index]));
+      for (const { photo, id } of copies) {
+        await dispatch(copyPhoto(photo, id));
       }
       const lastQueuedAt =
         selectQueuedMessages(getState()).at(-1)?.queuedAt ?? 0;
@@ -67,7 +68,10 @@ export function enqueueMessage({
       try {
         await storeMessage();
       } catch (error) {
-        await dispatch(removeAttachments(photoIds));
+        // If the session expired, the message may be stored, and then it needs its files.
+        if (!scope.signal.aborted) {
+          await dispatch(removeAttachments(photoIds));
+        }
         throw error;
       }
     });

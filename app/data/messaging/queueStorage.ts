@@ -20,7 +20,10 @@ export function restoreQueue({
 }: UserScope): AppThunk<Promise<void>> {
   return dispatch =>
     runExclusive(QUEUE_LOCK_NAME, async () => {
-      const messages = await storage.readAll(KEY_PREFIX, queuedMessageSchema);
+      const { values: messages } = await storage.readAll(
+        KEY_PREFIX,
+        queuedMessageSchema,
+      );
       dispatch(queuedMessagesStored(messages));
     });
 }
@@ -40,7 +43,7 @@ export function updateInQueue(
   message: QueuedMessage,
 ): AppThunk<Promise<void>> {
   return async dispatch => {
-    // Full storage must not stop delivery: losing an update only repeats a step.
+    // A failed write must not stop delivery. At worst, a step is repeated after a restart.
     await storage
       .write({ [KEY_PREFIX + message.id]: message })
       .catch(() => assertSessionOpen(signal));

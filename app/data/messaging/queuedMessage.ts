@@ -23,7 +23,7 @@ const threadCreateSchema = z.object({
 const threadRequestSchema = z.object({
   body: threadCreateSchema,
   businessName: z.string(),
-  /** Saved to the profile on delivery, because the form also works offline. */
+  /** A number typed into the form. It is saved to the profile on delivery, because the form also works offline. */
   newPhone: z.string().nullable(),
 });
 
@@ -34,7 +34,7 @@ export const queuedMessageSchema = z.object({
   photoIds: z.array(z.string()),
   /** Set on the first message of a thread, which creates the thread. */
   request: threadRequestSchema.nullable(),
-  /** Milliseconds since the epoch; strictly increasing within the queue. */
+  /** Unix time in milliseconds; strictly increasing within the queue. */
   queuedAt: z.number(),
   uploadedPhotoCount: z.number(),
   delivery: z.discriminatedUnion('state', [

@@ -50,7 +50,11 @@ export async function sendStoredReadMarks(
   socket: SocketClient,
   storage: UserStorage,
 ): Promise<void> {
-  for (const readMark of await storage.readAll(KEY_PREFIX, readMarkSchema)) {
+  const { values: readMarks } = await storage.readAll(
+    KEY_PREFIX,
+    readMarkSchema,
+  );
+  for (const readMark of readMarks) {
     if (socket.sendReadMark(readMark)) {
       await storage.remove([KEY_PREFIX + readMark.threadId]);
     }

@@ -45,15 +45,16 @@ export function handleSocketEvent(
   };
 }
 
-/** Fetches what arrived while the socket was closed, so that it reads offline. */
+/** Fetches the messages that arrived while the socket was closed, so that they can be read offline. */
 export function catchUpThreads(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { queryClient }) => {
     await dispatch(refreshThreads());
 
     const role = selectUser(getState())?.role;
-    for (const thread of flattenThreadPages(
+    const threads = flattenThreadPages(
       queryClient.getQueryData(threadKeys.list()),
-    )) {
+    );
+    for (const thread of threads) {
       if (role && thread.lastMessage && getUnreadCount(thread, role) > 0) {
         await dispatch(catchUpMessages(thread.id, thread.lastMessage.sequence));
       }

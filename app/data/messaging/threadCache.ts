@@ -20,14 +20,15 @@ export function findListedThread(
     .find(thread => thread.id === threadId);
 }
 
-/** Keeps dataUpdatedAt, which the offline banner shows as the time of the last fetch. */
+/** Keeps `dataUpdatedAt`, which the offline banner shows as the time of the last fetch. */
 function updateListPages(
   queryClient: QueryClient,
   updatePage: (threads: Thread[], pageIndex: number) => Thread[],
 ): void {
-  for (const { queryKey, state } of queryClient
+  const listQueries = queryClient
     .getQueryCache()
-    .findAll({ queryKey: threadKeys.lists })) {
+    .findAll({ queryKey: threadKeys.lists });
+  for (const { queryKey, state } of listQueries) {
     queryClient.setQueryData<ThreadPages>(
       queryKey,
       data =>
@@ -43,7 +44,7 @@ function updateListPages(
   }
 }
 
-/** Writes thread to its own query and to the lists that contain it. */
+/** Updates `thread` in its detail query and in every list query that contains it. */
 export function cacheThread(queryClient: QueryClient, thread: Thread): void {
   queryClient.setQueryData(threadKeys.detail(thread.id), thread);
   updateListPages(queryClient, threads =>
@@ -52,8 +53,8 @@ export function cacheThread(queryClient: QueryClient, thread: Thread): void {
 }
 
 /**
- * Lists thread at once, so that it stays visible after it leaves the queue.
- * useThreadList drops it from a list whose filter it does not match.
+ * Adds `thread` to every list query, so that it stays visible between leaving
+ * the queue and the next refetch. `useThreadList` applies each list's filter.
  */
 export function cacheCreatedThread(
   queryClient: QueryClient,
@@ -68,7 +69,7 @@ export function cacheCreatedThread(
 /** Refetches the thread queries in use, and the main list for offline reading. */
 export function refreshThreads(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { api, queryClient }) => {
-    // Invalidation alone would accept a first fetch that began before the change.
+    // Invalidation does not restart a query's first fetch, whose result may already be stale.
     await queryClient.cancelQueries({ queryKey: threadKeys.all });
     await Promise.all([
       queryClient.invalidateQueries({ queryKey: threadKeys.all }),

@@ -10,7 +10,7 @@ export interface ThreadListEntry {
   queue: QueuedMessage[];
 }
 
-/** The thread that the server will create from request. */
+/** The thread that the server will create from a queued request. */
 export function buildPendingThread(
   { threadId, queuedAt }: QueuedMessage,
   { body, businessName, newPhone }: ThreadRequest,
@@ -25,7 +25,7 @@ export function buildPendingThread(
     businessName,
     itemId: body.itemId,
     itemSnapshot: body.itemSnapshot,
-    sharedPhone: body.sharePhone ? (owner.phone ?? newPhone) : null,
+    sharedPhone: body.sharePhone ? (newPhone ?? owner.phone) : null,
     sharedEmail: body.shareEmail ? owner.email : null,
     createdAt,
     lastMessageAt: createdAt,

@@ -26,7 +26,7 @@ export const threadKeys = {
   unreadCount: ['threads', 'unreadCount'] as const,
 };
 
-// A thread opened offline must not be older than its row in the list.
+/** Updates an existing detail query, so that offline it is as recent as the list. */
 function updateThreadDetail(queryClient: QueryClient, thread: Thread): void {
   queryClient.setQueryData<Thread>(
     threadKeys.detail(thread.id),

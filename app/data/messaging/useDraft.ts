@@ -3,12 +3,12 @@ import { z } from 'zod';
 
 import { useUserScope } from '@app/data/hooks';
 
-// A draft that cannot be stored is still in the composer, and Send reports the cause.
+// The text stays in the composer, and sending it reports the storage error.
 function ignoreStorageError(): void {}
 
 /** The unsent text of a thread's composer, which survives a restart. */
 export function useDraft(threadId: string): [string, (text: string) => void] {
-  const { storage } = useUserScope();
+  const { storage, runExclusive } = useUserScope();
   const [draft, setDraft] = useState<string | null>(null);
   const key = `messageDrafts/${threadId}`;
 
@@ -21,10 +21,10 @@ export function useDraft(threadId: string): [string, (text: string) => void] {
 
   const updateDraft = (text: string) => {
     setDraft(text);
-    const update = text
-      ? storage.write({ [key]: text })
-      : storage.remove([key]);
-    update.catch(ignoreStorageError);
+    // Without the lock, native writes can complete out of order.
+    runExclusive(key, () =>
+      text ? storage.write({ [key]: text }) : storage.remove([key]),
+    ).catch(ignoreStorageError);
   };
 
   return [draft ?? '', updateDraft];

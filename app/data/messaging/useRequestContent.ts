@@ -5,8 +5,9 @@ import type { PhotoReference } from '@app/data/photos';
 import type { AppThunk } from '@app/data/types';
 import {
   getRequestNotes,
-  type ItemSnapshot,
   type Message,
+  type RequestItem,
+  type Thread,
 } from '@app/domain/threads';
 
 import {
@@ -18,17 +19,19 @@ import { selectThreadQueue } from './slice';
 import { getThreadQuery } from './threadQueries';
 
 export interface RequestContent {
+  item: RequestItem | null;
   issue: string;
   notes: string;
   photos: PhotoReference[];
 }
 
-function toRequestContent(
-  snapshot: ItemSnapshot | null,
+function buildRequestContent(
+  { itemId, itemSnapshot }: Pick<Thread, 'itemId' | 'itemSnapshot'>,
   firstMessage: Pick<Message, 'body' | 'photoIds'> = { body: '', photoIds: [] },
 ): RequestContent {
-  const issue = snapshot?.issue ?? '';
+  const issue = itemSnapshot?.issue ?? '';
   return {
+    item: itemId && itemSnapshot ? { ...itemSnapshot, id: itemId } : null,
     issue,
     notes: getRequestNotes(firstMessage.body, issue),
     photos: firstMessage.photoIds.map(id => ({ id })),
@@ -42,10 +45,7 @@ function loadRequestContent(
   return async (_dispatch, getState, { api, queryClient }) => {
     const [queuedMessage] = selectThreadQueue(getState(), threadId);
     if (queuedMessage?.request) {
-      return toRequestContent(
-        queuedMessage.request.body.itemSnapshot,
-        queuedMessage,
-      );
+      return buildRequestContent(queuedMessage.request.body, queuedMessage);
     }
     const thread = await queryClient.ensureQueryData(
       getThreadQuery(api, threadId),
@@ -56,7 +56,7 @@ function loadRequestContent(
     const firstMessage =
       cachedMessages.find(message => message.sequence === 1) ??
       (await fetchMessagePage(api, threadId, { before: 2 })).messages[0];
-    return toRequestContent(thread.itemSnapshot, firstMessage);
+    return buildRequestContent(thread, firstMessage);
   };
 }
 

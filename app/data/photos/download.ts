@@ -12,7 +12,7 @@ import {
 
 export type PhotoSize = 'thumbnail' | 'full';
 
-/** A photo in a message has no record, and so no fileName. */
+/** A photo in a message has no record, and so no `fileName`. */
 export interface PhotoReference {
   id: string;
   fileName?: string;
@@ -38,7 +38,7 @@ function downloadPhoto(
   };
 }
 
-/** The path of a local file of at least size, downloaded if there is none. */
+/** The path of the full-size local file if there is one, else of a download in `size`. */
 export function resolvePhotoPath(
   { id, fileName = getPhotoFileName(id) }: PhotoReference,
   size: PhotoSize,

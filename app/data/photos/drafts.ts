@@ -59,11 +59,22 @@ export function pickDraftPhotos(
     }
     const paths = result.status === 'picked' ? result.paths : [];
     try {
-      // The picker of older Android versions ignores maxCount.
-      const photos = await dispatch(createDrafts(paths.slice(0, maxCount)));
+      const photos = await dispatch(createDrafts(paths));
       return { status: 'picked', photos };
     } finally {
       await Promise.allSettled(paths.map(path => services.files.remove(path)));
+    }
+  };
+}
+
+/** Waits for `pick` and removes its files. A rejected `pick` has none. */
+export function removeDraftPhotos(
+  pick: Promise<PickResult>,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const result = await pick.catch(() => null);
+    if (result?.status === 'picked') {
+      await dispatch(removePhotoFiles(result.photos));
     }
   };
 }

@@ -58,8 +58,8 @@ it('leaves no file from a download that finishes after sign-out', async () => {
   await store.dispatch(signOut());
 
   download.respond(new Response('JPEG'));
-  await path;
 
+  await expect(path).rejects.toMatchObject({ code: 'unauthorized' });
   expect(services.files.listAllPaths()).toEqual([]);
 });
 
@@ -75,7 +75,7 @@ it('shares the full photo when only its thumbnail is local', async () => {
 
 it('keeps a copy when the original photo is deleted', async () => {
   const { services, store } = await startTestStore({ photos: [photo] });
-  const copy = await store.dispatch(copyPhoto(photo));
+  const copy = await store.dispatch(copyPhoto(photo, 'copy-id'));
 
   await store.dispatch(deleteRecord({ type: 'photo', id: photo.id }));
 

@@ -1,5 +1,3 @@
-import { v4 as generateUuid } from 'uuid';
-
 import { getResponseData } from '@app/api/client';
 import { throwStorageError } from '@app/data/storage';
 import type { AppThunk } from '@app/data/types';
@@ -16,10 +14,10 @@ function describeJpeg(path: FilePath): LocalFile {
   return { path, name: 'photo.jpg', mimeType: 'image/jpeg' };
 }
 
-/** Copies a draft or a stored photo to the permanent file of photo `id`. */
+/** Copies the file of `photo`, which may be a draft, to the permanent file name for `id`. */
 export function copyPhoto(
   photo: PhotoReference,
-  id: string = generateUuid(),
+  id: string,
 ): AppThunk<Promise<Required<PhotoReference>>> {
   return async (dispatch, _getState, { getUserScope, services }) => {
     const fileName = getPhotoFileName(id);
@@ -30,7 +28,7 @@ export function copyPhoto(
   };
 }
 
-/** Resolves to the photo's remoteKey. */
+/** Resolves to the photo's `remoteKey`. */
 export function uploadPhotoFile({
   id,
   fileName = getPhotoFileName(id),
@@ -50,7 +48,7 @@ export function uploadPhotoFile({
   };
 }
 
-/** Never rejects: a file that remains must not fail the change that freed it. */
+/** Never rejects, because a leftover file is no reason to report a saved change as failed. */
 export function removePhotoFiles(
   photos: readonly PhotoReference[],
 ): AppThunk<Promise<void>> {

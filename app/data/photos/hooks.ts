@@ -2,7 +2,6 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useQuery } from '@tanstack/react-query';
 
 import { useAppDispatch } from '@app/data/hooks';
-import type { PhotoFile } from '@app/domain/records';
 import { usePlatformServices } from '@app/platform';
 
 import {
@@ -10,8 +9,12 @@ import {
   type PhotoSize,
   resolvePhotoPath,
 } from './download';
-import { pickDraftPhotos, type PickResult, type PickSource } from './drafts';
-import { removePhotoFiles } from './files';
+import {
+  pickDraftPhotos,
+  type PickResult,
+  type PickSource,
+  removeDraftPhotos,
+} from './drafts';
 
 type PickPhotos = (source: PickSource, maxCount: number) => Promise<PickResult>;
 
@@ -24,27 +27,18 @@ interface PhotoUri {
 /** The picked files are drafts, removed when the calling component unmounts. */
 export function usePhotoPicker(): PickPhotos {
   const dispatch = useAppDispatch();
-  // Promises, so that a pick still resizing at unmount is removed too.
-  const picks = useRef<Promise<PhotoFile[]>[]>([]).current;
+  // Holds promises, so that photos still being resized at unmount are removed too.
+  const picks = useRef<Promise<PickResult>[]>([]).current;
 
-  useEffect(
-    () => () => {
-      picks
-        .splice(0)
-        .forEach(async pick => dispatch(removePhotoFiles(await pick)));
-    },
-    [dispatch, picks],
-  );
+  useEffect(() => {
+    return () =>
+      picks.splice(0).forEach(pick => dispatch(removeDraftPhotos(pick)));
+  }, [dispatch, picks]);
 
   return useCallback(
     (source, maxCount) => {
       const pick = dispatch(pickDraftPhotos(source, maxCount));
-      picks.push(
-        pick.then(
-          result => (result.status === 'picked' ? result.photos : []),
-          () => [],
-        ),
-      );
+      picks.push(pick);
       return pick;
     },
     [dispatch, picks],

@@ -1,8 +1,8 @@
 import { isResumeAction } from '@app/data/deviceSlice';
+import { notificationPermissionGranted } from '@app/data/permissions/notifications';
 import { selectUser } from '@app/data/session/slice';
 import type { AppStartListening } from '@app/data/types';
 
-import { permissionGranted } from './permission';
 import { reconcileReminders } from './schedule';
 
 export function startReminderListeners(
@@ -13,7 +13,7 @@ export function startReminderListeners(
       selectUser(state) !== null &&
       (state.inventory !== previousState.inventory ||
         state.session !== previousState.session ||
-        permissionGranted.match(action) ||
+        notificationPermissionGranted.match(action) ||
         isResumeAction(action)),
     effect: (_action, { dispatch, extra }) =>
       extra

@@ -21,8 +21,9 @@ function buildReminders(state: RootState): ScheduledNotification[] {
   return selectWarranties(state)
     .flatMap(({ id, itemId, endDate, reminder }) => {
       const item = state.inventory.item[itemId];
-      const isDue = reminder && endDate !== null && endDate >= firstEndDate;
-      return item && isDue ? [{ id, item, endDate }] : [];
+      const needsReminder =
+        reminder && endDate !== null && endDate >= firstEndDate;
+      return item && needsReminder ? [{ id, item, endDate }] : [];
     })
     .sort((left, right) => compareStrings(left.endDate, right.endDate))
     .slice(0, MAX_SCHEDULED_REMINDERS)

@@ -10,7 +10,7 @@ import { selectUser, userUpdated } from './slice';
 
 type Schemas = components['schemas'];
 
-/** Stores the user that sendRequest returns. */
+/** Stores the user that `sendRequest` returns. */
 function requestUser(
   sendRequest: (api: ApiClient) => Promise<{ data?: User }>,
 ): AppThunk<Promise<void>> {
@@ -45,7 +45,7 @@ export function chooseRole({
   ...body
 }: Schemas['RoleChoice'] & { displayName?: string }): AppThunk<Promise<void>> {
   return async dispatch => {
-    // The name goes first, because setting the role leaves the screen.
+    // `displayName` is saved first, because a new role closes the screen that would show its error.
     if (displayName) {
       await dispatch(updateAccount({ displayName }));
     }

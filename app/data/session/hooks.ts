@@ -23,7 +23,7 @@ export function useUser(): User {
   return user;
 }
 
-/** What signing out now would lose. */
+/** Counts the local data that a sign-out would discard. */
 export function useUnsyncedCounts(): UnsyncedCounts {
   const records = useAppSelector(selectUnsyncedRecords);
   const messageCount = useAppSelector(selectUnsentMessageCount);

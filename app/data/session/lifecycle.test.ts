@@ -1,7 +1,10 @@
 import { saveItem } from '@app/data/inventory';
+import { enqueueMessage } from '@app/data/messaging';
+import { selectUnsentMessageCount } from '@app/data/messaging/slice';
 import { syncNow } from '@app/data/sync';
 import type { User } from '@app/domain/records';
 import { createDeferredHandler } from '@test/deferredHandler';
+import { buildNewMessage } from '@test/factories/messaging';
 import { buildItem, buildPhoto, buildUser } from '@test/factories/records';
 import { buildPullResponse } from '@test/factories/sync';
 import { respondWithError } from '@test/fakeApi';
@@ -9,7 +12,12 @@ import { TEST_TOKEN } from '@test/seedDevice';
 import { startTestStore, type TestStore } from '@test/store';
 import { waitForState } from '@test/waitForState';
 
-import { deleteAccount, signOut, verifySignInCode } from './lifecycle';
+import {
+  deleteAccount,
+  endRefusedSession,
+  signOut,
+  verifySignInCode,
+} from './lifecycle';
 
 const OTHER_USER = buildUser({ id: 'other-user', email: 'kim@example.com' });
 
@@ -38,6 +46,8 @@ async function startRefusedSession(errorCode: string) {
   );
   return { ...testStore, itemId };
 }
+
+afterEach(() => jest.useRealTimers());
 
 describe('start-up', () => {
   it('restores a session offline', async () => {
@@ -160,6 +170,25 @@ describe('an expired session', () => {
 
     expect(testStore.store.getState().inventory.item).toEqual({});
   });
+
+  it.each([
+    [1, 'the same account', buildUser()],
+    [0, 'another account', OTHER_USER],
+  ])(
+    'leaves %i queued message(s) for %s',
+    async (expectedCount, _description, user) => {
+      jest.useFakeTimers();
+      const testStore = await startTestStore();
+      const { store } = testStore;
+      await store.dispatch(enqueueMessage(buildNewMessage()));
+      await store.dispatch(endRefusedSession('unauthorized'));
+
+      await signIn(testStore, user);
+      await jest.advanceTimersByTimeAsync(0);
+
+      expect(selectUnsentMessageCount(store.getState())).toBe(expectedCount);
+    },
+  );
 });
 
 describe('account deletion', () => {

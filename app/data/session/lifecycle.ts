@@ -40,6 +40,15 @@ function startSession({ token, user }: Session): AppThunk<Promise<void>> {
   };
 }
 
+function removeUserData(scope: UserScope): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { services }) => {
+    await removeUserKeys(services.keyValueStorage, scope.userId);
+    await services.files.remove(scope.directory);
+    await services.files.remove(scope.cacheDirectory);
+  };
+}
+
+/** The stored session is removed last, so an interrupted sign-out leaves no orphaned data. */
 function endSession(reason: SignOutReason): AppThunk<Promise<void>> {
   return async (
     dispatch,
@@ -49,11 +58,9 @@ function endSession(reason: SignOutReason): AppThunk<Promise<void>> {
     const scope = getUserScope();
     scope.close();
     try {
-      // After expiry, unsynced data waits for the account's next sign-in.
+      // After expiry, unsynced data is kept for the account's next sign-in.
       if (reason !== 'expired') {
-        await removeUserKeys(services.keyValueStorage, scope.userId);
-        await services.files.remove(scope.directory);
-        await services.files.remove(scope.cacheDirectory);
+        await dispatch(removeUserData(scope));
       }
     } finally {
       await Promise.allSettled([
@@ -94,7 +101,7 @@ export function verifySignInCode(body: {
   };
 }
 
-/** Ends the session whose token the server refused with errorCode. */
+/** Ends the session whose token the server refused with `errorCode`. */
 export function endRefusedSession(errorCode: string): AppThunk<Promise<void>> {
   return endSession(errorCode === 'account_deleted' ? errorCode : 'expired');
 }
@@ -103,7 +110,7 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { api, getUserScope }) => {
     const headers = getAuthHeaders(getUserScope().token);
     await dispatch(endSession(null));
-    // Offline, the token is gone from the device and expires unused.
+    // A failure is ignored: the device no longer has the token, which then expires.
     await api.DELETE('/auth/session', { headers }).catch(() => undefined);
   };
 }

@@ -10,7 +10,7 @@ export function startSessionListeners(startListening: AppStartListening): void {
       (sessionStarted.match(action) || isResumeAction(action)) &&
       selectUser(state) !== null &&
       selectIsOnline(state),
-    // After a failure, the stored user serves until the next refresh.
+    // If the refresh fails, the stored user stays in use.
     effect: (_action, { dispatch }) =>
       dispatch(refreshAccount()).catch(() => undefined),
   });

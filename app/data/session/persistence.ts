@@ -41,12 +41,12 @@ export function persistUser(
     .catch(throwStorageError);
 }
 
-/** The next start of the app restores session. */
+/** The next start of the app restores `session`. */
 export async function persistSession(
   services: StorageServices,
   { token, user }: Session,
 ): Promise<void> {
-  // An interruption must not pair the token with an earlier user's records.
+  // Removed first, so that an interruption cannot pair `token` with the previous user.
   await services.keyValueStorage.removeItem(USER_KEY);
   await services.secureStorage
     .setItem(TOKEN_KEY, token)

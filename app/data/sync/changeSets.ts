@@ -49,20 +49,21 @@ function markSynced<Type extends string, Fields>(type: Type, fields: Fields) {
   return { ...fields, ...SYNCED_FIELDS, type };
 }
 
+/** Keeps the upload state of `previous` until the server has the file. */
 function toLocalPhoto(photo: Photo, previous?: LocalPhoto): LocalPhoto {
-  const uploadFields = photo.remoteKey === null ? previous : undefined;
+  const keepsUploadState = previous !== undefined && photo.remoteKey === null;
   return {
     ...markSynced('photo', photo),
     fileName: getPhotoFileName(photo.id),
-    uploadState: uploadFields?.uploadState ?? 'uploaded',
-    uploadErrorCode: uploadFields?.uploadErrorCode ?? null,
+    uploadState: keepsUploadState ? previous.uploadState : 'uploaded',
+    uploadErrorCode: keepsUploadState ? previous.uploadErrorCode : null,
   };
 }
 
 /**
- * The local changes that apply a change set from the server. A record in
- * pushedRecords always takes the server's version, whose updatedAt is older when
- * the server clamped it.
+ * Converts a change set from the server to local changes. A record in
+ * `pushedRecords` takes the server's version even if that is older, because the
+ * server may have clamped its `updatedAt`.
  */
 export function mergeChangeSet(
   state: RootState,

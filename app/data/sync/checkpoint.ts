@@ -15,7 +15,7 @@ const checkpointSchema: z.ZodType<Checkpoint> = z.object({
   lastSyncedAt: z.number().nullable(),
 });
 
-/** With resetCursor, the next pull returns every record again. */
+/** With `resetCursor`, the next pull returns every record again. */
 export function loadCheckpoint(
   { storage }: UserScope,
   { resetCursor }: { resetCursor: boolean },

@@ -18,7 +18,7 @@ export function pullServerChanges(scope: UserScope): AppThunk<Promise<void>> {
       );
       const { hasEpochChanged } = await dispatch(trackServerState(scope, page));
       if (hasEpochChanged) {
-        // page follows a cursor of the previous epoch, so it is discarded.
+        // `page` was requested with a cursor of the previous epoch, so it is discarded.
         await dispatch(pushLocalChanges(scope));
         continue;
       }

@@ -2,7 +2,7 @@ import { deleteRecord, saveItem } from '@app/data/inventory';
 import { selectInventoryRecords } from '@app/data/inventory/selectors';
 import { createDeferredHandler } from '@test/deferredHandler';
 import { buildItem, buildPhoto, buildWarranty } from '@test/factories/records';
-import { buildPushResponse } from '@test/factories/sync';
+import { buildPullResponse, buildPushResponse } from '@test/factories/sync';
 import { createFakeApi, respondWithError } from '@test/fakeApi';
 import { startSyncedStore } from '@test/store';
 import { waitForSync } from '@test/waitForState';
@@ -79,6 +79,22 @@ it('removes a record whose push the server answers with a deletion', async () =>
   });
 
   expect(store.getState().inventory.item).toEqual({});
+});
+
+it('corrects an edit made on a fast clock before the first sync', async () => {
+  const serverTime = '2024-03-01T11:00:00.000Z';
+  const api = createFakeApi();
+  api.on('get', '/sync', () => buildPullResponse({ serverTime }));
+
+  await startSyncedStore({
+    api,
+    hasSynced: false,
+    items: [{ ...item, updatedAt: '2024-03-01T12:00:00.000Z' }],
+  });
+
+  expect(api.getRequests('put', '/sync')).toMatchObject([
+    { body: { items: [{ updatedAt: serverTime }] } },
+  ]);
 });
 
 describe('while a push is in flight', () => {

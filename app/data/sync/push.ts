@@ -18,8 +18,8 @@ function selectNextBatch(state: RootState): LocalRecord[] {
     .slice(0, MAX_RECORDS_PER_PUSH);
 }
 
-/** Leaves out the records that changed while batch was in flight. */
-function filterUnchanged(
+/** Omits the records that changed while `batch` was in flight. */
+function filterUnchangedRecords(
   state: RootState,
   batch: LocalRecord[],
 ): LocalRecord[] {
@@ -37,11 +37,11 @@ function applyPushResponse(
   batch: LocalRecord[],
   response: components['schemas']['PushResponse'],
 ): RecordChanges {
-  const pushedRecords = filterUnchanged(state, batch);
+  const pushedRecords = filterUnchangedRecords(state, batch);
   const errorCodes = new Map(
     response.rejections.map(({ id, code }) => [id, code]),
   );
-  const answeredRecords = pushedRecords.map(record => {
+  const processedRecords = pushedRecords.map(record => {
     const errorCode = errorCodes.get(record.id);
     return errorCode
       ? markFailed(record, errorCode)
@@ -52,10 +52,10 @@ function applyPushResponse(
     response,
     new Set(pushedRecords),
   );
-  return { saved: [...answeredRecords, ...saved], removed };
+  return { saved: [...processedRecords, ...saved], removed };
 }
 
-/** The ids of the records in body that a 422 response names. */
+/** The ids of the records in `body` that a 422 `error` names. */
 function findInvalidIds(error: unknown, body: ChangeSet): Set<string> {
   const lists: Record<string, { id: string }[]> = { ...body };
   const locations = error instanceof ApiError ? error.locations : [];
@@ -88,7 +88,7 @@ function pushBatch(
       }
       await dispatch(
         commitChanges(scope, state => ({
-          saved: filterUnchanged(state, batch)
+          saved: filterUnchangedRecords(state, batch)
             .filter(record => invalidIds.has(record.id))
             .map(record => markFailed(record, 'validation_failed')),
         })),

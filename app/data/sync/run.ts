@@ -9,6 +9,8 @@ import { pushLocalChanges } from './push';
 import {
   getFailureCode,
   selectCanSync,
+  selectIsFirstSync,
+  selectIsPullOverdue,
   selectUnsyncedRecords,
 } from './selectors';
 import { requeueRecord } from './serverState';
@@ -18,7 +20,7 @@ import { uploadPendingPhotos } from './uploads';
 /** `push` skips the pull; `retry` also requeues what the server refused. */
 type SyncMode = 'push' | 'full' | 'retry';
 
-/** Never rejects: the sync status reports a failure. */
+/** Never rejects. A failure is stored as the `errorCode` of the sync status. */
 type SyncThunk = AppThunk<Promise<{ hasPendingChanges: boolean }>>;
 
 function requeueFailedRecords(scope: UserScope): AppThunk<Promise<void>> {
@@ -37,12 +39,15 @@ function syncRecords(
     if (mode === 'retry') {
       await dispatch(requeueFailedRecords(scope));
     }
-    await dispatch(pushLocalChanges(scope));
-
-    const { checkpoint, errorCode } = getState().sync;
-    const isPullOverdue = checkpoint.cursor === 0 || errorCode !== null;
-    if (mode !== 'push' || isPullOverdue) {
+    if (selectIsFirstSync(getState())) {
+      // The pull returns the server's time, which corrects `updatedAt` before the push.
       await dispatch(pullServerChanges(scope));
+      await dispatch(pushLocalChanges(scope));
+    } else {
+      await dispatch(pushLocalChanges(scope));
+      if (mode !== 'push' || selectIsPullOverdue(getState())) {
+        await dispatch(pullServerChanges(scope));
+      }
     }
     await dispatch(updateCheckpoint(scope, { lastSyncedAt: Date.now() }));
   };
@@ -57,7 +62,7 @@ export function syncNow(mode: SyncMode = 'full'): SyncThunk {
     let errorCode: string | null = null;
     dispatch(syncStarted());
     try {
-      // With two locks, a slow upload does not delay the next run's records.
+      // The locks are separate, so that a slow upload does not delay the next push or pull.
       await scope.runExclusive('sync', () =>
         dispatch(syncRecords(scope, mode)),
       );

@@ -13,7 +13,7 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** Why the last run failed. */
   errorCode: string | null;
-  /** Null until the first pull completes. */
+  /** Null until the first sync completes. */
   lastSyncedAt: number | null;
   pendingCount: number;
   failedCount: number;
@@ -27,7 +27,7 @@ export interface SyncFailure {
   errorCode: string;
 }
 
-/** Why the push of record or the upload of its file failed, if either did. */
+/** Why the push of `record` or the upload of its file failed; null if neither did. */
 export function getFailureCode(record: LocalRecord): string | null {
   return (
     record.syncErrorCode ??
@@ -38,6 +38,16 @@ export function getFailureCode(record: LocalRecord): string | null {
 /** Only an owner has an inventory. */
 export function selectCanSync(state: RootState): boolean {
   return selectUser(state)?.role === 'owner';
+}
+
+/** Whether this device has yet to receive a sync response. */
+export function selectIsFirstSync({ sync }: RootState): boolean {
+  return sync.checkpoint.epoch === null;
+}
+
+/** Whether nothing has been pulled yet or the last run failed. */
+export function selectIsPullOverdue({ sync }: RootState): boolean {
+  return sync.checkpoint.cursor === 0 || sync.errorCode !== null;
 }
 
 export const selectUnsyncedRecords = createSelector(

@@ -7,7 +7,7 @@ export interface Checkpoint {
   epoch: string | null;
   /** Server time minus device time. */
   clockOffsetMs: number;
-  /** Device time in milliseconds; null until the first pull completes. */
+  /** Device time in milliseconds; null until the first sync completes. */
   lastSyncedAt: number | null;
 }
 

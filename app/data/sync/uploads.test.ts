@@ -1,8 +1,10 @@
 import { translateErrorCode } from '@app/api/errors';
 import { selectPhotos } from '@app/data/inventory/selectors';
+import { signOut } from '@app/data/session';
+import { createDeferredHandler } from '@test/deferredHandler';
 import { buildPhoto } from '@test/factories/records';
 import { createFakeApi, FakeApiError, respondWithError } from '@test/fakeApi';
-import { startSyncedStore } from '@test/store';
+import { startSyncedStore, startTestStore } from '@test/store';
 
 import { retrySync, syncNow } from './run';
 import { selectSyncFailures } from './selectors';
@@ -74,6 +76,24 @@ it('repeats an interrupted upload on the next sync', async () => {
   expect(selectPhotos(store.getState())).toMatchObject([
     { uploadState: 'uploaded' },
   ]);
+});
+
+it('stores nothing from an upload that completes after sign-out', async () => {
+  const api = createFakeApi();
+  const upload = createDeferredHandler<typeof UPLOAD>();
+  api.on('post', '/photos', upload.handleRequest);
+  const { services, store } = await startTestStore({
+    api,
+    photos: [buildPendingPhoto()],
+  });
+  const sync = store.dispatch(syncNow());
+  await upload.requested;
+  await store.dispatch(signOut());
+
+  upload.respond(UPLOAD);
+  await sync;
+
+  expect(services.keyValueStorage.entries.size).toBe(0);
 });
 
 describe('a photo that the server refuses', () => {

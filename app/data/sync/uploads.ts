@@ -7,7 +7,7 @@ import type { AppThunk } from '@app/data/types';
 import type { UserScope } from '@app/data/userScope';
 import type { LocalPhoto } from '@app/domain/records';
 
-/** The one upload failure that is retried without the user. */
+/** The only upload failure that the next sync retries automatically. */
 const INTERRUPTED_CODE = 'upload_interrupted';
 
 function needsUpload(photo: LocalPhoto): boolean {
@@ -34,7 +34,7 @@ function uploadPhoto(
   photo: LocalPhoto,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services: { files } }) => {
-    // After a restore, a photo that this device never downloaded is queued too.
+    // An epoch change also queues the photos whose files this device never downloaded.
     const hasFile = await files.exists(getUserFilePath(scope, photo.fileName));
     const remoteKey = hasFile ? await dispatch(uploadPhotoFile(photo)) : null;
     await dispatch(

@@ -1,1 +1,0 @@
-export { requestReminderPermission } from './permission';

@@ -1,7 +1,9 @@
 import '@shopify/flash-list/jestSetup';
+import '@testing-library/react-native/dont-cleanup-after-each';
 import '@app/i18n';
 
-import { configure } from '@testing-library/react-native';
+import { afterEach } from '@jest/globals';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -12,3 +14,7 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The automatic cleanup yields to the event loop before it unmounts, so pending
+// timers of lists and navigators would update state outside act().
+afterEach(cleanupAsync);

@@ -1,6 +1,6 @@
 import { ActionSheetIOS } from 'react-native';
 
-/** Makes the next action sheet choose the option named label. */
+/** Makes the next action sheet choose the option named `label`. */
 export function queueActionSheetChoice(label: string): void {
   jest
     .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')

@@ -12,7 +12,7 @@ import { renderScreen } from './render';
 
 export const UNKNOWN_POSTCODE = 'ZZ9 9ZZ';
 
-/** Answers every search with businesses, except one for UNKNOWN_POSTCODE. */
+/** Returns `businesses` for every search, except a search for `UNKNOWN_POSTCODE`. */
 export function createSearchApi(
   businesses: NearbyBusiness[] = [buildNearbyBusiness()],
 ): FakeApi {

@@ -1,4 +1,4 @@
-/** A route handler whose response waits until the test calls respond. */
+/** A route handler whose response waits until the test calls `respond`. */
 export function createDeferredHandler<Result>() {
   let markRequested: () => void;
   let resolveResponse: (result: Result) => void;

@@ -59,7 +59,7 @@ export const FileSystem = {
       throw new Error(`ENOENT: ${path}`);
     }
   },
-  /** Responds with the status in the last segment of url, or else drops the connection. */
+  /** Responds with the status in the last segment of `url`, or else drops the connection. */
   async fetch(
     url: string,
     init: { path: string; headers: Record<string, string> },

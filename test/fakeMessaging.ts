@@ -35,7 +35,7 @@ afterEach(() =>
   Promise.all(startedServers.splice(0).map(server => server.close())),
 );
 
-/** Lets waitFor skip retry delays and timeouts while real sockets keep working. */
+/** Lets `waitFor` skip retry delays and timeouts while real sockets keep working. */
 export function installSocketSafeTimers(): void {
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
@@ -128,7 +128,7 @@ function addThreadRoutes(
 
 /**
  * Starts the fake socket server with HTTP routes over the same messages. Pass
- * the result to startTestStore or renderScreen. It stops after the test.
+ * the result to `startTestStore` or `renderScreen`. The server stops after the test.
  */
 export async function startFakeMessaging({
   user: userOverrides,

@@ -20,3 +20,10 @@ export async function fillField(label: string, text: string): Promise<void> {
     fireEvent.changeText(screen.getByLabelText(label), text),
   );
 }
+
+export async function setSwitch(name: string, value: boolean): Promise<void> {
+  const control = await screen.findByRole('switch', { name });
+  await act(async () => {
+    fireEvent(control, 'valueChange', value);
+  });
+}

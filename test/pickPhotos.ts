@@ -3,7 +3,7 @@ import type { FormPhoto } from '@app/domain/records';
 
 import type { TestStore } from './store';
 
-/** Picks count photos from the library, as a form would. */
+/** Picks `count` photos from the library, as a form would. */
 export async function pickPhotos(
   { services, store }: TestStore,
   count = 1,

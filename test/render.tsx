@@ -1,69 +1,23 @@
-import {
-  createNavigationContainerRef,
-  NavigationContainer,
-} from '@react-navigation/native';
+import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, render, renderHook } from '@testing-library/react-native';
-import type {
-  ComponentType,
-  PropsWithChildren,
-  ReactElement,
-  ReactNode,
-} from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { DataLayerProvider } from '@app/data/DataProvider';
-import { Stack } from '@app/navigation/Stack';
 import { PlatformServicesProvider } from '@app/platform';
 import type { StackParamList } from '@app/routes';
 import { UiProvider } from '@app/ui';
 
 import { startTestStore, type TestStore, type TestStoreOptions } from './store';
+import { type Screen, TestNavigator } from './TestNavigator';
 
 type RouteName = keyof StackParamList;
-type Screen = (props: never) => ReactNode;
 
 interface ScreenOptions extends TestStoreOptions {
   params?: StackParamList[RouteName];
-  /** The name of the component without `Screen` by default. */
+  /** Defaults to the component's name without the `Screen` suffix. */
   routeName?: RouteName;
   /** Further real screens. Every other route renders nothing. */
   screens?: Partial<Record<RouteName, Screen>>;
-}
-
-const ROUTE_NAMES: RouteName[] = [
-  'Tabs',
-  'SignIn',
-  'VerifyCode',
-  'RoleChoice',
-  'InviteCode',
-  'Inventory',
-  'ItemDetail',
-  'ItemForm',
-  'WarrantyForm',
-  'RepairForm',
-  'PhotoViewer',
-  'SyncStatus',
-  'FindRepair',
-  'SearchOptions',
-  'BusinessProfile',
-  'Listing',
-  'ListingForm',
-  'ComposeRequest',
-  'ItemPicker',
-  'Messages',
-  'Thread',
-  'ThreadSharing',
-  'ThreadReport',
-  'Settings',
-  'About',
-  'ProfileForm',
-  'EmailChange',
-  'Import',
-  'Export',
-  'DeleteAccount',
-];
-
-function EmptyScreen() {
-  return null;
 }
 
 function createWrapper(testStore: TestStore) {
@@ -101,28 +55,21 @@ export async function renderAppHook<Result>(
   return { ...testStore, ...hook };
 }
 
-/** Pushes component onto the Tabs route, to which going back returns. */
+/** Renders `component` above an empty Tabs route, to which going back returns. */
 export async function renderScreen(
   component: Screen,
   { params, routeName, screens, ...options }: ScreenOptions = {},
 ) {
   const navigation = createNavigationContainerRef<StackParamList>();
   const initialName = routeName ?? component.name.replace(/Screen$/, '');
-  const components = { ...screens, [initialName]: component };
   const routes = [{ name: 'Tabs' }, { name: initialName, params }];
 
   const testStore = await renderComponent(
-    <NavigationContainer ref={navigation} initialState={{ routes }}>
-      <Stack.Navigator>
-        {ROUTE_NAMES.map(name => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={(components[name] ?? EmptyScreen) as ComponentType}
-          />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>,
+    <TestNavigator
+      navigation={navigation}
+      initialState={{ routes }}
+      screens={{ ...screens, [initialName]: component }}
+    />,
     options,
   );
   return { ...testStore, navigation };

@@ -8,7 +8,7 @@ import { THREAD_ID } from './factories/messaging';
 import { renderScreen } from './render';
 import type { TestStoreOptions } from './store';
 
-/** Opens thread THREAD_ID and waits until it has loaded. */
+/** Opens the thread `THREAD_ID` and waits until it has loaded. */
 export async function renderThread(options: TestStoreOptions) {
   const result = await renderScreen(ThreadScreen, {
     params: { threadId: THREAD_ID },

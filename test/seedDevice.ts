@@ -26,7 +26,7 @@ export interface DeviceSeed {
   hasSynced?: boolean;
 }
 
-/** Leaves services as an earlier signed-in run of the app would. */
+/** Stores in `services` what an earlier run of the app would have stored for `user`. */
 export async function seedDevice(
   services: HeadlessFakeServices,
   user: User,

@@ -63,7 +63,7 @@ async function startDataLayer(
   };
 }
 
-/** Seeded services that send their requests to api, for a test that renders App. */
+/** Seeds `services` and routes their requests to `api`, without starting a store. */
 export async function prepareTestDevice({
   user = buildUser(),
   services = createFakeServices(),

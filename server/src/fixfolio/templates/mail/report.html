@@ -1,19 +1,20 @@
 {% extends "layout.html" %}
 {% block content %}
-<p>
+<dl>
   {% for label, value in fields.items() %}
-  <strong>{{ label }}:</strong> {{ value }}<br>
+  <dt class="secondary" style="color: #5B6270; font-size: 14px;">{{ label }}</dt>
+  <dd style="margin: 0 0 8px; white-space: pre-wrap;">{{ value }}</dd>
   {% endfor %}
-</p>
+</dl>
 <h2 style="font-size: 17px;">Latest messages</h2>
 {% for message in messages %}
-<p>
-  <strong>{{ message.sender_role | capitalize }}:</strong>
-  <span style="white-space: pre-wrap;">{{ message.body }}</span>
+<div class="secondary" style="color: #5B6270; font-size: 14px;">
+  {{ message.sender_role | capitalize }}
   {% for photo_id in message.photo_ids %}
   <br>Photo {{ photo_id }}
   {% endfor %}
-</p>
+</div>
+{% include "message.html" %}
 {% endfor %}
 <p>To suspend an account, run <code>fixfolio suspend-user ACCOUNT_ID</code>.</p>
 {% endblock %}

@@ -1,7 +1,8 @@
-from typing import Any
+from typing import Any, NoReturn
 
 import typer
 from pydantic import ValidationError
+from sqlalchemy.exc import ProgrammingError
 from typer.core import TyperGroup
 
 from fixfolio.accounts.commands import commands as account_commands
@@ -15,14 +16,20 @@ from fixfolio.migrations.runner import upgrade_database
 
 
 class ErrorReportingGroup(TyperGroup):
-    """Prints a domain or settings error as a message instead of a traceback."""
+    """Prints a domain, settings or database error as a message instead of a traceback."""
 
     def invoke(self, ctx: Any) -> object:
         try:
             return super().invoke(ctx)
         except (ApiError, ValidationError) as error:
-            typer.echo(f"Error: {error}", err=True)
-            raise typer.Exit(1) from error
+            _exit_with_error(str(error))
+        except ProgrammingError as error:
+            _exit_with_error(f"{error.orig}; run `fixfolio migrate` if the schema is out of date")
+
+
+def _exit_with_error(message: str) -> NoReturn:
+    typer.echo(f"Error: {message}", err=True)
+    raise typer.Exit(1)
 
 
 app = typer.Typer(

@@ -9,7 +9,7 @@ pytestmark = pytest.mark.usefixtures("settings")
 def test_app_refuses_to_start_without_a_secret_key(monkeypatch):
     monkeypatch.delenv("SECRET_KEY")
 
-    with pytest.raises(ValidationError, match="secret_key"):
+    with pytest.raises(ValidationError, match="SECRET_KEY"):
         create_app()
 
 
@@ -24,7 +24,7 @@ def test_app_refuses_to_start_with_a_weak_secret_key(monkeypatch, secret_key):
 def test_empty_variable_counts_as_missing(monkeypatch):
     monkeypatch.setenv("PHOTO_DIRECTORY", "")
 
-    with pytest.raises(ValidationError, match="photo_directory"):
+    with pytest.raises(ValidationError, match="PHOTO_DIRECTORY"):
         create_app()
 
 

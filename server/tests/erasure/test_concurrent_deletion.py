@@ -11,7 +11,7 @@ from tests.support.threads import get_thread
 
 
 async def run_during_deletion(db, account, request):
-    await request_deletion(db, account.user)
+    await request_deletion(db, account.id)
     return await run_before_commit(db, request)
 
 

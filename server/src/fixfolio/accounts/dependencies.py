@@ -43,7 +43,7 @@ async def get_client_ip(request: Request) -> str:
 
 def _require_role(user: User, role: Role) -> User:
     if user.role != role:
-        raise WrongRoleError(f"role must be {role}, got {user.role}")
+        raise WrongRoleError(f"account role must be {role}, got {user.role or 'null'}")
     return user
 
 

@@ -41,9 +41,6 @@ async def get_user(db: AsyncSession, email_or_id: str) -> User:
     return user
 
 
-find_user = get_user
-
-
 async def lock_user(db: AsyncSession, user_id: UUID) -> User:
     """Reload the user with FOR NO KEY UPDATE, which does not block rows that refer to it."""
     return await db.get_one(

@@ -15,8 +15,13 @@ SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], ho
 class DatabaseSettings(BaseSettings):
     """The settings that migrations and operator commands need."""
 
-    # Validation errors would otherwise print SECRET_KEY and the passwords in URLs.
-    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+    model_config = SettingsConfigDict(
+        # A validation error names the environment variable and omits its possibly secret value.
+        alias_generator=str.upper,
+        hide_input_in_errors=True,
+        validate_by_name=True,
+        env_ignore_empty=True,
+    )
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
 

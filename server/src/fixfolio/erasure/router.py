@@ -9,4 +9,4 @@ router = APIRouter(tags=["accounts"])
 
 @router.delete("/account", status_code=202, response_class=Response)
 async def delete_account(user: CurrentUser, db: DbSession) -> None:
-    await request_deletion(db, user)
+    await request_deletion(db, user.id)

@@ -16,9 +16,9 @@ from fixfolio.photos.storage import PhotoStorage
 logger = logging.getLogger(__name__)
 
 
-async def request_deletion(db: AsyncSession, user: User) -> None:
+async def request_deletion(db: AsyncSession, user_id: UUID) -> None:
     """End all access to the account and release its e-mail address. A job erases the rest."""
-    await lock_user(db, user.id)
+    user = await lock_user(db, user_id)
     await close_threads(db, user)
     await revoke_user_sessions(db, user.id)
     business_id = user.business_id
@@ -33,6 +33,8 @@ async def request_deletion(db: AsyncSession, user: User) -> None:
 
 async def erase_account(db: AsyncSession, storage: PhotoStorage, user_id: UUID) -> None:
     """Erase everything that a deleted account stored. Safe to repeat after an interruption."""
+    # Overlapping runs would each subtract the erased messages from the unread counts.
+    await lock_user(db, user_id)
     await erase_messaging_data(db, user_id)
     await erase_inventory(db, user_id)
     await erase_photo_files(db, storage, user_id)

@@ -25,7 +25,7 @@ async def send_unread_emails(db: AsyncSession, settings: Settings) -> None:
     for side in (OWNER_SIDE, BUSINESS_SIDE):
         due_threads = await db.execute(select(Thread.id, side.party_id).where(_is_email_due(side)))
         for thread_id, party_id in due_threads.all():
-            await _process_thread(db, settings, side, thread_id, party_id)
+            await _mail_thread(db, settings, side, thread_id, party_id)
             await db.commit()
 
 
@@ -39,7 +39,7 @@ def _is_email_due(side: ThreadSide) -> ColumnElement[bool]:
     )
 
 
-async def _process_thread(
+async def _mail_thread(
     db: AsyncSession, settings: Settings, side: ThreadSide, thread_id: UUID, party_id: UUID
 ) -> None:
     thread = await _claim_thread(db, side, thread_id)
@@ -95,13 +95,16 @@ async def _send_emails(
     messages: Sequence[Message],
 ) -> int:
     """Return the number of e-mails that the SMTP server accepted."""
-    sender_name = thread.business_name if side is OWNER_SIDE else thread.owner_name or "a customer"
+    if side is OWNER_SIDE:
+        sender_name, tab_name = thread.business_name, "Messages"
+    else:
+        sender_name, tab_name = thread.owner_name or "a customer", "Inbox"
     item_name = thread.item_snapshot.name if thread.item_snapshot else "a repair"
     context = {
         "item": thread.item_snapshot,
         "messages": messages[:QUOTED_MESSAGE_COUNT],
         "omitted_count": len(messages[QUOTED_MESSAGE_COUNT:]),
-        "tab_name": "Messages" if side is OWNER_SIDE else "Inbox",
+        "tab_name": tab_name,
     }
     sent_count = 0
     for recipient in recipients:

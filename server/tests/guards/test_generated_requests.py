@@ -10,13 +10,11 @@ from hypothesis import strategies as st
 from tests.support.operations import OPERATIONS
 from tests.support.request_strategies import build_request_strategy
 
-OPERATIONS_WITH_INPUT = [
-    operation for operation in OPERATIONS if operation.query_parameters or operation.body_schemas
-]
+OPERATIONS_WITH_INPUT = [operation for operation in OPERATIONS if operation.has_input]
 
 
 @pytest.fixture
-def requests(operation, thread_id, business):
+def request_strategy(operation, thread_id, business):
     return build_request_strategy(operation, [thread_id, business.id, UUID(int=0)])
 
 
@@ -33,8 +31,8 @@ def account(operation, owner, staff):
     suppress_health_check=list(hypothesis.HealthCheck),
 )
 @hypothesis.given(data=st.data())
-async def test_generated_request_causes_no_server_error(account, requests, data):
-    response = await account.client.request(**data.draw(requests))
+async def test_generated_request_causes_no_server_error(account, request_strategy, data):
+    response = await account.client.request(**data.draw(request_strategy))
     hypothesis.event(f"status {response.status_code}")
 
     assert response.status_code < 500

@@ -29,11 +29,11 @@ async def test_list_businesses_starts_with_oldest_unread_request(
     await mark_read(db, staff.user, thread_id, 1)
     unread_message = await create_message(db, owner.user, thread_id)
 
-    first, second = await get_printed_rows("list-businesses")
+    first_row, second_row = await get_printed_rows("list-businesses")
 
-    assert first["id"] == str(business.id)
-    assert first["oldest_unread"] == unread_message.sent_at.isoformat(timespec="minutes")
-    assert second["oldest_unread"] == "-"
+    assert first_row["id"] == str(business.id)
+    assert first_row["oldest_unread"] == unread_message.sent_at.isoformat(timespec="minutes")
+    assert second_row["oldest_unread"] == "-"
 
 
 async def test_list_reports_names_both_accounts(owner, staff, thread_id):

@@ -48,12 +48,13 @@ async def test_item_filter_omits_threads_about_other_items(db, owner, business):
 async def test_pages_list_each_thread_once_when_timestamps_are_equal(db, owner, staff, business):
     thread_ids = await insert_threads(db, owner.user, business.id, THREAD_PAGE_SIZE + 1)
 
-    first = (await staff.client.get("/threads")).json()
-    second = (await staff.client.get("/threads", params={"cursor": first["nextCursor"]})).json()
+    first_page = (await staff.client.get("/threads")).json()
+    cursor = first_page["nextCursor"]
+    second_page = (await staff.client.get("/threads", params={"cursor": cursor})).json()
 
-    listed_ids = [thread["id"] for thread in first["threads"] + second["threads"]]
+    listed_ids = [thread["id"] for thread in first_page["threads"] + second_page["threads"]]
     assert sorted(listed_ids) == sorted(map(str, thread_ids))
-    assert second["nextCursor"] is None
+    assert second_page["nextCursor"] is None
 
 
 async def test_malformed_cursor_returns_422(owner):

@@ -6,6 +6,7 @@ import pytest
 from fixfolio.messaging.models import Message
 from fixfolio.messaging.tasks import send_unread_emails
 from tests.factories.messaging import create_message, mark_read
+from tests.factories.photos import upload_photo
 from tests.support.mail import get_html_body, get_text_body
 from tests.support.timestamps import backdate_column
 
@@ -131,3 +132,12 @@ async def test_message_is_escaped_in_html(db, run_job, mailbox, owner, thread_id
     await run_job()
 
     assert "&lt;b&gt;Urgent&lt;/b&gt;" in get_html_body(mailbox.messages[0])
+
+
+@pytest.mark.parametrize("get_body", [get_text_body, get_html_body])
+async def test_email_gives_photo_count(db, run_job, mailbox, owner, thread_id, get_body):
+    await create_message(db, owner.user, thread_id, [await upload_photo(owner.client)], body="")
+
+    await run_job()
+
+    assert "1 photo in the app" in get_body(mailbox.messages[0])

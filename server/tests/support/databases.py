@@ -7,6 +7,7 @@ from uuid import uuid4
 import asyncpg
 
 from fixfolio.core.database import Base
+from tests.support.waiting import wait_until
 
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
 
@@ -34,10 +35,7 @@ async def simulate_database_outage(database_url):
     name = urlsplit(database_url).path.removeprefix("/")
     await _execute_on_server(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
     try:
-        await _execute_on_server(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
-            f"WHERE datname = '{name}' AND backend_type = 'client backend'"
-        )
+        await wait_until(lambda: _terminate_backends(name))
         yield
     finally:
         await _execute_on_server(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
@@ -49,9 +47,18 @@ async def dump_tables(db):
     return "\n".join(str(tuple(row)) for result in results for row in result)
 
 
+async def _terminate_backends(database_name):
+    """Signal each client backend to exit, and return whether none was left."""
+    signalled_backends = await _execute_on_server(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+        f"WHERE datname = '{database_name}' AND backend_type = 'client backend'"
+    )
+    return signalled_backends == []
+
+
 async def _execute_on_server(statement):
     connection = await asyncpg.connect(SERVER_URL)
     try:
-        await connection.execute(statement)
+        return await connection.fetch(statement)
     finally:
         await connection.close()

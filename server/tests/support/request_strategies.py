@@ -15,7 +15,7 @@ BOUNDARY_VALUES = [
     *(-1, 2**31, 2**63, 10**400, 1e308, float("inf"), float("nan"), "1e999"),
     *(None, True, [], {}),
 ]
-# The server ignores unknown properties, so generating them would only use up examples.
+# The server ignores unknown properties, so generating them would waste examples.
 SCHEMAS = {
     name: {**schema, "additionalProperties": False}
     for name, schema in DOCUMENT["components"]["schemas"].items()
@@ -46,31 +46,33 @@ FILE_CONTENTS = [build_jpeg(), build_jpeg()[:200], b"Name,Price\nKettle,1e999\n"
 def build_request_strategy(operation, known_ids):
     """Generate the keyword arguments of `AsyncClient.request`. Ids come from `known_ids`."""
     ids = st.sampled_from([str(known_id) for known_id in known_ids])
-    parameters = operation.query_parameters
-    query_schema = {
-        "type": "object",
-        "additionalProperties": False,
-        "properties": {parameter["name"]: parameter["schema"] for parameter in parameters},
-        "required": [parameter["name"] for parameter in parameters if parameter["required"]],
-        **QUERY_RULES.get(str(operation), {}),
-    }
-    [(media_type, body_schema)] = operation.body_schemas.items() or [(None, {"const": {}})]
 
     def build_request(path_id, query, body, file_content):
         url = f"{operation.build_url(path_id)}?{urlencode(_encode_fields(query))}"
         return {
             "method": operation.method,
             "url": url,
-            **_encode_body(media_type, body, file_content),
+            **_encode_body(operation.body.media_type, body, file_content),
         }
 
     return st.builds(
         build_request,
         ids,
-        _build_value_strategy(query_schema, ids),
-        _build_value_strategy(body_schema, ids),
+        _build_value_strategy(_build_query_schema(operation), ids),
+        _build_value_strategy(operation.body.schema, ids),
         st.sampled_from(FILE_CONTENTS) | st.binary(),
     )
+
+
+def _build_query_schema(operation):
+    parameters = operation.query_parameters
+    return {
+        "type": "object",
+        "additionalProperties": False,
+        "properties": {parameter["name"]: parameter["schema"] for parameter in parameters},
+        "required": [parameter["name"] for parameter in parameters if parameter["required"]],
+        **QUERY_RULES.get(str(operation), {}),
+    }
 
 
 def _build_value_strategy(schema, ids):
@@ -86,11 +88,11 @@ def _replace_one_value(draw, container):
     keys = list(container) if isinstance(container, dict) else range(len(container))
     key = draw(st.sampled_from(keys))
     value = container[key]
-    is_container = value and isinstance(value, dict | list)
     result = container.copy()
-    result[key] = draw(
-        _replace_one_value(value) if is_container else st.sampled_from(BOUNDARY_VALUES)
-    )
+    if value and isinstance(value, dict | list):
+        result[key] = draw(_replace_one_value(value))
+    else:
+        result[key] = draw(st.sampled_from(BOUNDARY_VALUES))
     return result
 
 

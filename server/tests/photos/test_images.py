@@ -48,6 +48,15 @@ def test_orientation_is_applied_despite_a_malformed_tag():
     assert decode_image(process_content(content)).size == (32, 64)
 
 
+@pytest.mark.parametrize(
+    ("dimensions", "expected"), [((2048, 1), (480, 1)), ((1, 2048), (1, 480)), ((64, 48), (64, 48))]
+)
+def test_thumbnail_edges_are_between_1_and_480_px(dimensions, expected):
+    content = process_content(build_jpeg(*dimensions), PhotoSize.THUMBNAIL)
+
+    assert decode_image(content).size == expected
+
+
 def test_bytes_after_the_image_are_dropped():
     assert b"appended video" not in process_content(build_jpeg() + b"appended video")
 

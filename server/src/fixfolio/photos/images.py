@@ -25,11 +25,11 @@ class ProcessedPhoto:
 def process_photo(file: BinaryIO) -> ProcessedPhoto:
     """Encode the JPEG in `file` again, upright and without metadata, in each `PhotoSize`."""
     image = _decode_jpeg(file)
-    width, height = image.size
-    full_content = _encode_jpeg(image)
-    image.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE))
-    contents = {PhotoSize.FULL: full_content, PhotoSize.THUMBNAIL: _encode_jpeg(image)}
-    return ProcessedPhoto(width, height, contents)
+    contents = {
+        PhotoSize.FULL: _encode_jpeg(image),
+        PhotoSize.THUMBNAIL: _encode_jpeg(_create_thumbnail(image)),
+    }
+    return ProcessedPhoto(image.width, image.height, contents)
 
 
 def _decode_jpeg(file: BinaryIO) -> Image.Image:
@@ -53,6 +53,13 @@ def _apply_orientation(image: Image.Image) -> None:
     image.getexif()
     image.info.pop("exif", None)
     ImageOps.exif_transpose(image, in_place=True)
+
+
+def _create_thumbnail(image: Image.Image) -> Image.Image:
+    # Image.thumbnail rounds the short edge of a very narrow image to 0 px, which JPEG cannot store.
+    scale = min(1, THUMBNAIL_EDGE / max(image.size))
+    width, height = (max(1, round(edge * scale)) for edge in image.size)
+    return image.resize((width, height), reducing_gap=2)
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:

@@ -36,6 +36,14 @@ async def test_import_creates_a_business_only_without_a_match(
     assert len(await load_businesses()) == expected_count
 
 
+async def test_rounding_difference_in_a_position_is_not_an_update(import_file):
+    await import_file(f"{HEADER}\nSpokes,bike,53.800001,-1.55")
+
+    result = await import_file(f"{HEADER}\nSpokes,bike,53.800002,-1.55")
+
+    assert result.output == "0 created, 0 updated, 1 unchanged, 0 skipped.\n"
+
+
 async def test_import_matches_a_name_with_either_apostrophe(import_file, load_businesses):
     await import_file(f"{HEADER}\nBob's,bike,53.8,-1.55,,,node/1")
 

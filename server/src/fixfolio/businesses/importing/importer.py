@@ -1,3 +1,4 @@
+import math
 from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -13,6 +14,8 @@ from fixfolio.businesses.models import Business
 from fixfolio.core.tables import normalize_label
 
 GEOJSON_SUFFIXES = (".geojson", ".json")
+# About 1 m. Two sources can round the same position differently.
+POSITION_TOLERANCE_DEGREES = 0.00001
 
 
 async def import_businesses(
@@ -88,6 +91,9 @@ def _update_business(business: Business, listing: ImportedListing) -> list[str]:
     values = listing.model_dump(exclude_none=True)
     if listing.has_contact_details and business.deactivated_at is None:
         values["active"] = True
+    offset_degrees = math.dist((business.lat, business.lng), (listing.lat, listing.lng))
+    if offset_degrees < POSITION_TOLERANCE_DEGREES:
+        del values["lat"], values["lng"]
     changed_fields = [name for name, value in values.items() if getattr(business, name) != value]
     for name in changed_fields:
         setattr(business, name, values[name])

@@ -21,7 +21,7 @@ from fixfolio.core.tables import normalize_label
 
 UK_SOUTH_WEST = Position(49, -11)
 UK_NORTH_EAST = Position(61, 2.4)
-# About 0.1 m. Rounding lets two files that differ only in precision give the same position.
+# About 0.1 m.
 COORDINATE_DECIMAL_PLACES = 6
 PHONE_KEYS = ("phone", "contact:phone", "mobile", "contact:mobile")
 WEBSITE_KEYS = ("website", "contact:website", "url")

@@ -61,6 +61,15 @@ async def test_item_deletion_cascades_to_warranties_repairs_and_photos(owner, it
     warranty, repair, photo = build_warranty(item), build_repair(item), build_photo(item)
     await push_changes(owner.client, warranties=[warranty], repairs=[repair], photos=[photo])
 
+    await push_changes(owner.client, deletions=[build_deletion("item", item)])
+
+    assert get_changes(await pull_changes(owner.client)).keys() == {"deletions"}
+
+
+async def test_item_deletion_is_answered_with_the_cascaded_deletions(owner, item):
+    warranty, repair, photo = build_warranty(item), build_repair(item), build_photo(item)
+    await push_changes(owner.client, warranties=[warranty], repairs=[repair], photos=[photo])
+
     result = await push_changes(owner.client, deletions=[build_deletion("item", item)])
 
     assert result["deletions"] == [
@@ -68,7 +77,6 @@ async def test_item_deletion_cascades_to_warranties_repairs_and_photos(owner, it
         build_deletion("repair", repair),
         build_deletion("warranty", warranty),
     ]
-    assert get_changes(await pull_changes(owner.client)).keys() == {"deletions"}
 
 
 async def test_repair_deletion_cascades_only_to_its_own_photos(owner, item):

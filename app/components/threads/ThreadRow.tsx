@@ -125,6 +125,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.xxs },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   unreadTitle: { fontWeight: '700' },
 });

@@ -66,6 +66,7 @@ export function InviteCodeScreen({ route }: ScreenProps<'InviteCode'>) {
           control={form.control}
           name="inviteCode"
           label={t('code')}
+          placeholder={t('codePlaceholder')}
           autoCapitalize="characters"
           autoCorrect={false}
           autoFocus

@@ -66,7 +66,7 @@ export function RoleChoiceScreen({ navigation }: ScreenProps<'RoleChoice'>) {
           {...displayNameInputProps}
         />
       </FormCard>
-      <Card errors={[error && getErrorMessage(error)]}>
+      <Card title={t('question')} errors={[error && getErrorMessage(error)]}>
         <Row
           title={t('owner')}
           subtitle={t('ownerDetail')}

@@ -13,7 +13,7 @@ interface BusinessHeadingProps {
   distanceKm?: number;
 }
 
-const AVATAR_SIZE = 64;
+export const AVATAR_SIZE = 64;
 
 export function BusinessHeading({
   business,

@@ -8,6 +8,8 @@ import { QueryPlaceholder, StaleDataBanner } from '@app/components/network';
 import type { Business } from '@app/domain/businesses';
 import { EmptyState } from '@app/ui';
 
+import { PlaceholderDetails } from './PlaceholderDetails';
+
 interface BusinessQueryViewProps {
   query: UseQueryResult<Business>;
   children: (business: Business) => ReactNode;
@@ -30,7 +32,9 @@ export function BusinessQueryView({ query, children }: BusinessQueryViewProps) {
     );
   }
   if (!query.data) {
-    return <QueryPlaceholder query={query} />;
+    return (
+      <QueryPlaceholder query={query} loadingContent={<PlaceholderDetails />} />
+    );
   }
   return (
     <>

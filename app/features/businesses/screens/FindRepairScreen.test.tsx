@@ -35,6 +35,18 @@ it('preselects the category in the route when the item is deleted', async () => 
   expect(screen.getByRole('radio', { name: 'Bikes' })).toBeChecked();
 });
 
+it('starts the first search with the category of the most urgent item', async () => {
+  const items = [
+    buildItem({ category: 'computer', fixPriority: 'fine' }),
+    buildItem({ category: 'bike', fixPriority: 'fix_later' }),
+    buildItem({ category: 'other', fixPriority: 'fix_now' }),
+  ];
+
+  await renderSearchResults({ items });
+
+  expect(screen.getByRole('radio', { name: 'Bikes' })).toBeChecked();
+});
+
 it('searches the chosen category instead of that of the item', async () => {
   const item = buildItem({ category: 'game_console' });
   const { api } = await renderSearchResults({

@@ -42,6 +42,17 @@ it('queues one message after a double tap on Send', async () => {
   expect(selectUnsentMessageCount(store.getState())).toBe(1);
 });
 
+it('keeps text that is typed while the previous message is being stored', async () => {
+  await openThread();
+  await fillField('Message', 'Thanks');
+
+  fireEvent.press(getSendButton());
+  await fillField('Message', 'See you');
+
+  await screen.findByText(/· Sent$/);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('See you');
+});
+
 it('does not send a blank message', async () => {
   await openThread();
 

@@ -71,6 +71,7 @@ export function RequestForm({
         <TextField
           control={control}
           name="issue"
+          rules={{ deps: 'notes' }}
           label={t('compose.issue')}
           placeholder={t('compose.issuePlaceholder')}
           multiline
@@ -78,6 +79,7 @@ export function RequestForm({
         <TextField
           control={control}
           name="notes"
+          rules={{ deps: 'issue' }}
           label={t('compose.notes')}
           placeholder={t('compose.notesPlaceholder')}
           multiline

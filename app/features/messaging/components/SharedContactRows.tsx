@@ -10,6 +10,9 @@ export function SharedContactRows({ thread }: { thread: Thread }) {
   const openLink = useOpenLink();
   const { sharedPhone, sharedEmail } = thread;
 
+  if (sharedPhone === null && sharedEmail === null) {
+    return <ValueRow label={t('contact')} value={t('messagesOnly')} />;
+  }
   return (
     <>
       {sharedPhone !== null && (

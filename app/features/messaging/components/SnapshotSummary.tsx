@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1 },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

@@ -41,14 +41,16 @@ export function useComposer(threadId: string): ComposerState {
       return;
     }
     isEnqueuingRef.current = true;
+    // Clearing after the write would also clear the text typed during it.
+    setText('');
     try {
       await dispatch(
         enqueueMessage({ id: generateUuid(), threadId, body, photos }),
       );
-      setText('');
       setPhotos([]);
       setErrorMessage(null);
     } catch (error) {
+      setText(text);
       setErrorMessage(getErrorMessage(error));
     } finally {
       isEnqueuingRef.current = false;

@@ -120,6 +120,16 @@ describe('message', () => {
     expect(await screen.findByText(expectedError)).toBeVisible();
   });
 
+  it('loses its length error once the issue is shortened', async () => {
+    await renderCompose();
+    await fillField('What’s wrong', 'a'.repeat(2001));
+    await pressButton('Send');
+
+    await fillField('What’s wrong', 'No sound');
+
+    expect(screen.queryByText(/characters together/)).not.toBeOnTheScreen();
+  });
+
   it('stays in the form when storage is full', async () => {
     const { services } = await renderCompose();
     await fillField('Notes', 'Since Monday.');

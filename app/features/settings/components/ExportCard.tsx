@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@app/api/errors';
@@ -16,6 +16,7 @@ const FORMAT_ICONS = {
 export function ExportCard({ format }: { format: ExportFormat }) {
   const { t } = useTranslation('settings', { keyPrefix: 'export' });
   const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
   const requestConfirmation = useConfirmation();
   const { messageCount } = useUnsyncedCounts();
 
@@ -27,7 +28,9 @@ export function ExportCard({ format }: { format: ExportFormat }) {
     });
   }
 
+  const mutationKey = ['export', format];
   const { mutate, isPending, error } = useMutation({
+    mutationKey,
     async mutationFn() {
       const { hasPendingChanges } = await dispatch(syncNow());
       const hasUnsentMessages = format === 'zip' && messageCount > 0;
@@ -37,6 +40,13 @@ export function ExportCard({ format }: { format: ExportFormat }) {
       }
     },
   });
+
+  const handlePress = () => {
+    // A second press can arrive before the render that disables the row.
+    if (queryClient.isMutating({ mutationKey }) === 0) {
+      mutate();
+    }
+  };
 
   return (
     <Card
@@ -52,7 +62,7 @@ export function ExportCard({ format }: { format: ExportFormat }) {
         hasChevron={false}
         aria-busy={isPending}
         isDisabled={isPending}
-        onPress={mutate}
+        onPress={handlePress}
         {...FORMAT_ICONS[format]}
       />
     </Card>

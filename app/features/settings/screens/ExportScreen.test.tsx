@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildItem } from '@test/factories/records';
 import { createFakeApi, respondWithError } from '@test/fakeApi';
@@ -19,6 +19,20 @@ it.each([
   await waitFor(() =>
     expect(services.sharing.sharedFiles).toMatchObject([{ mimeType }]),
   );
+});
+
+it('downloads one file after a double tap', async () => {
+  const { api, services } = await renderScreen(ExportScreen);
+  api.on('get', '/exports/account.zip', () => new Response('content'));
+  const button = screen.getByRole('button', { name: /Everything/ });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await waitFor(() => expect(services.sharing.sharedFiles).not.toEqual([]));
+  expect(api.getRequests('get', '/exports/account.zip')).toHaveLength(1);
 });
 
 it('says that changes which failed to sync would be missing', async () => {

@@ -1,17 +1,18 @@
-import './polyfills';
-
 import ReconnectingWebSocket from 'partysocket/ws';
 
-it('lets partysocket deliver the data of a frame', async () => {
-  class SingleFrameSocket extends EventTarget {
-    constructor() {
-      super();
-      const frame = Object.assign(new Event('message'), { data: 'frame' });
-      queueMicrotask(() => this.dispatchEvent(frame));
-    }
-
-    close() {}
+class SingleFrameSocket extends EventTarget {
+  constructor() {
+    super();
+    const frame = Object.assign(new Event('message'), { data: 'frame' });
+    queueMicrotask(() => this.dispatchEvent(frame));
   }
+
+  close() {}
+}
+
+it('lets partysocket deliver a frame without a built-in MessageEvent', async () => {
+  delete globalThis.MessageEvent;
+  require('./polyfills');
   const socket = new ReconnectingWebSocket('wss://api.test/ws', [], {
     WebSocket: SingleFrameSocket,
   });

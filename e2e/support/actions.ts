@@ -52,3 +52,26 @@ export async function signIn(page: Page, email: string): Promise<void> {
   await page.getByText('Check your e-mail').waitFor();
   await fillField(page, 'Code', await readCode(email));
 }
+
+/** The action sheet ignores a press while it slides in, so the press repeats until it closes. */
+export async function selectSheetAction(
+  page: Page,
+  name: string,
+): Promise<void> {
+  const action = page.getByRole('dialog').getByRole('button', { name });
+  await action.waitFor();
+  await expect(async () => {
+    if (await action.isVisible()) {
+      await action.click({ timeout: 2_000 });
+    }
+    await expect(action).toBeHidden({ timeout: 1_000 });
+  }).toPass({ timeout: 30_000 });
+}
+
+/** Picks `paths` from the photo source sheet, which must be open. */
+export async function pickPhotos(page: Page, paths: string[]): Promise<void> {
+  const fileChooserPromise = page.waitForEvent('filechooser');
+  await selectSheetAction(page, 'Choose from library');
+  const fileChooser = await fileChooserPromise;
+  await fileChooser.setFiles(paths);
+}

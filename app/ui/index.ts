@@ -21,6 +21,7 @@ export {
 } from './Form/fields';
 export { FormCard } from './Form/FormCard';
 export { FormScreen, type FormScreenProps } from './Form/FormScreen';
+export { SubmitContext } from './Form/SubmitContext';
 export { createTextSchema } from './Form/textSchema';
 export { useDiscardConfirmation } from './Form/useDiscardConfirmation';
 export { useSubmitLock } from './Form/useSubmitLock';

@@ -5,6 +5,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import {
   type PhotoReference,
@@ -12,7 +13,7 @@ import {
   usePhotoUri,
 } from '@app/data/photos';
 import { useTheme } from '@app/theme';
-import { Icon } from '@app/ui';
+import { Icon, Text } from '@app/ui';
 
 interface PhotoImageProps {
   photo: PhotoReference;
@@ -22,6 +23,7 @@ interface PhotoImageProps {
 
 /** Fills its frame with the photo, downloading it if the device has no copy. */
 export function PhotoImage({ photo, size, style }: PhotoImageProps) {
+  const { t } = useTranslation('photos');
   const { colors } = useTheme();
   const { uri, isError } = usePhotoUri(photo, size);
 
@@ -40,6 +42,11 @@ export function PhotoImage({ photo, size, style }: PhotoImageProps) {
           color="gray"
           size={28}
         />
+      )}
+      {!uri && isError && size === 'full' && (
+        <Text variant="footnote" color="secondaryText" isCentered>
+          {t('notDownloaded')}
+        </Text>
       )}
     </View>
   );

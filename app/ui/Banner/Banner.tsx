@@ -1,20 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import {
-  applyOpacity,
-  opacities,
-  radii,
-  sizes,
-  spacing,
-  useTheme,
-} from '@app/theme';
+import { applyOpacity, opacities, radii, spacing, useTheme } from '@app/theme';
 import type { StatusColor } from '@app/ui/Badge/Badge';
 import type { Action } from '@app/ui/Button/Button';
+import { ButtonBase } from '@app/ui/Button/ButtonBase';
 import { useAnnouncement } from '@app/ui/hooks/useAnnouncement';
 import { Icon, type IconName } from '@app/ui/Icon/Icon';
 import { Spinner } from '@app/ui/Spinner/Spinner';
 import { Text } from '@app/ui/Text/Text';
-import { Touchable } from '@app/ui/Touchable/Touchable';
 
 interface BannerProps {
   icon: IconName;
@@ -41,13 +34,7 @@ export function Banner({
           {message}
         </Text>
         {action && (
-          <Touchable
-            aria-label={action.label}
-            aria-busy={action.isBusy}
-            disabled={action.isBusy}
-            onPress={() => action.onPress()}
-            style={styles.action}
-          >
+          <ButtonBase style={styles.action} {...action}>
             {action.isBusy ? (
               <Spinner />
             ) : (
@@ -55,7 +42,7 @@ export function Banner({
                 {action.label}
               </Text>
             )}
-          </Touchable>
+          </ButtonBase>
         )}
       </View>
     </View>
@@ -81,11 +68,6 @@ const styles = StyleSheet.create({
   },
   // With less width than flexBasis for the message, the action wraps under it.
   message: { flexGrow: 1, flexBasis: 170, paddingVertical: spacing.sm },
-  action: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  action: { alignItems: 'center', paddingVertical: spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

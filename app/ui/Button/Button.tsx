@@ -1,24 +1,20 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { opacities, radii, sizes, spacing, useTheme } from '@app/theme';
+import { radii, sizes, spacing, useTheme } from '@app/theme';
 import { Icon, type IconName } from '@app/ui/Icon/Icon';
 import { Spinner } from '@app/ui/Spinner/Spinner';
 import { Text } from '@app/ui/Text/Text';
-import { Touchable } from '@app/ui/Touchable/Touchable';
+
+import { ButtonBase, type ButtonBaseProps } from './ButtonBase';
 
 /** What a component needs to render a button in a style of its choice. */
-export interface Action {
-  label: string;
-  onPress: () => void;
+export interface Action extends Omit<ButtonBaseProps, 'isDisabled'> {
   icon?: IconName;
-  /** Shows progress and ignores presses. */
-  isBusy?: boolean;
 }
 
-interface ButtonProps extends Action {
+interface ButtonProps extends Action, ButtonBaseProps {
   variant?: 'filled' | 'tinted' | 'plain';
   size?: 'large' | 'small';
-  isDisabled?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -29,8 +25,8 @@ export function Button({
   icon,
   variant = 'filled',
   size = 'large',
-  isBusy = false,
-  isDisabled = false,
+  isBusy,
+  isDisabled,
   'aria-label': ariaLabel = label,
   style,
 }: ButtonProps) {
@@ -44,12 +40,12 @@ export function Button({
   const iconSize = size === 'large' ? 20 : 16;
 
   return (
-    <Touchable
-      aria-label={ariaLabel}
-      aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
-      style={[styles.target, isDisabled && styles.disabled, style]}
+    <ButtonBase
+      label={ariaLabel}
+      onPress={onPress}
+      isBusy={isBusy}
+      isDisabled={isDisabled}
+      style={style}
     >
       <View style={[styles.button, styles[size], { backgroundColor }]}>
         {isBusy && <Spinner color={color} />}
@@ -63,12 +59,11 @@ export function Button({
           {label}
         </Text>
       </View>
-    </Touchable>
+    </ButtonBase>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   button: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,5 +84,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   label: { flexShrink: 1 },
-  disabled: { opacity: opacities.disabled },
 });

@@ -1,35 +1,24 @@
 import { Platform, StyleSheet } from 'react-native';
 
-import { opacities, sizes, spacing } from '@app/theme';
-import type { Action } from '@app/ui/Button/Button';
+import { spacing } from '@app/theme';
+import { ButtonBase, type ButtonBaseProps } from '@app/ui/Button/ButtonBase';
 import { Spinner } from '@app/ui/Spinner/Spinner';
 import { Text } from '@app/ui/Text/Text';
-import { Touchable } from '@app/ui/Touchable/Touchable';
 
 // The native header does not grow with the system text size.
 const MAX_FONT_SCALE = 1.3;
 
-interface HeaderButtonProps extends Omit<Action, 'icon'> {
+interface HeaderButtonProps extends ButtonBaseProps {
   isPrimary?: boolean;
-  isDisabled?: boolean;
 }
 
 export function HeaderButton({
-  label,
-  onPress,
   isPrimary = false,
-  isBusy = false,
-  isDisabled = false,
+  ...baseProps
 }: HeaderButtonProps) {
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
-      style={[styles.target, isDisabled && styles.disabled]}
-    >
-      {isBusy ? (
+    <ButtonBase style={styles.button} {...baseProps}>
+      {baseProps.isBusy ? (
         <Spinner />
       ) : (
         <Text
@@ -37,20 +26,16 @@ export function HeaderButton({
           color="accent"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {label}
+          {baseProps.label}
         </Text>
       )}
-    </Touchable>
+    </ButtonBase>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
+  button: {
     alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: Platform.OS === 'ios' ? spacing.sm : spacing.lg,
   },
-  disabled: { opacity: opacities.disabled },
 });

@@ -1,47 +1,38 @@
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, opacities, sizes } from '@app/theme';
-import type { Action } from '@app/ui/Button/Button';
+import { type ColorName, sizes } from '@app/theme';
+import { ButtonBase, type ButtonBaseProps } from '@app/ui/Button/ButtonBase';
 import { Icon, type IconName } from '@app/ui/Icon/Icon';
 import { Spinner } from '@app/ui/Spinner/Spinner';
-import { Touchable } from '@app/ui/Touchable/Touchable';
 
-interface IconButtonProps extends Action {
+interface IconButtonProps extends ButtonBaseProps {
   icon: IconName;
   color?: ColorName;
   size?: number;
-  isDisabled?: boolean;
 }
 
 /** Shows only `icon`; `label` is for screen readers. */
 export function IconButton({
-  label,
   icon,
-  onPress,
   color = 'accent',
   size = 26,
-  isBusy = false,
-  isDisabled = false,
+  ...baseProps
 }: IconButtonProps) {
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={isBusy}
-      disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
-      style={[styles.target, isDisabled && styles.disabled]}
-    >
-      {isBusy ? <Spinner /> : <Icon name={icon} color={color} size={size} />}
-    </Touchable>
+    <ButtonBase style={styles.button} {...baseProps}>
+      {baseProps.isBusy ? (
+        <Spinner />
+      ) : (
+        <Icon name={icon} color={color} size={size} />
+      )}
+    </ButtonBase>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
+  button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
-    justifyContent: 'center',
   },
-  disabled: { opacity: opacities.disabled },
 });

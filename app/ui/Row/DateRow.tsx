@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getToday } from '@app/domain/dates';
 import { usePlatformServices } from '@app/platform';
-import { sizes } from '@app/theme';
+import { sizes, spacing } from '@app/theme';
 import { Button } from '@app/ui/Button/Button';
 import { IconButton } from '@app/ui/IconButton/IconButton';
 
@@ -31,15 +31,6 @@ export function DateRow({
   return (
     <LabeledRow label={label} isInvalid={isInvalid}>
       <View style={styles.controls}>
-        {value !== null && isOptional && (
-          <IconButton
-            icon="close-circle"
-            label={t('date.clearLabel', { label })}
-            color="secondaryText"
-            size={18}
-            onPress={() => onChange(null)}
-          />
-        )}
         {value === null ? (
           <Button
             variant="tinted"
@@ -56,6 +47,17 @@ export function DateRow({
             isInvalid={isInvalid}
           />
         )}
+        {value !== null && isOptional && (
+          <View style={styles.clearButton}>
+            <IconButton
+              icon="close-circle"
+              label={t('date.clearLabel', { label })}
+              color="secondaryText"
+              size={18}
+              onPress={() => onChange(null)}
+            />
+          </View>
+        )}
       </View>
     </LabeledRow>
   );
@@ -69,4 +71,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginVertical: -6,
   },
+  clearButton: { marginRight: -spacing.md },
 });

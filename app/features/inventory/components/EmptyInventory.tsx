@@ -16,7 +16,7 @@ const ILLUSTRATION_ICONS = [
 ];
 
 /** Until the first sync completes, an empty store does not mean an empty account. */
-export function EmptyInventory() {
+export function EmptyInventory({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation(['inventory', 'common']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -32,7 +32,7 @@ export function EmptyInventory() {
         action={{
           icon: 'plus',
           label: t('common:add'),
-          onPress: () => navigation.navigate('ItemForm'),
+          onPress: onAdd,
         }}
         secondaryAction={{
           label: t('list.import'),

@@ -7,7 +7,7 @@ import { IconButton } from '@app/ui';
 
 import { SYNC_SUMMARY_ICONS, useSyncSummary } from '../hooks/useSyncSummary';
 
-export function InventoryHeaderButtons() {
+export function InventoryHeaderButtons({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation('inventory');
   const navigation = useNavigation();
   const summary = useSyncSummary();
@@ -23,7 +23,7 @@ export function InventoryHeaderButtons() {
         icon="plus"
         size={30}
         label={t('list.addItem')}
-        onPress={() => navigation.navigate('ItemForm')}
+        onPress={onAdd}
       />
     </View>
   );

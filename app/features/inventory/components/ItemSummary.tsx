@@ -22,7 +22,7 @@ export function ItemSummary({ item }: { item: LocalItem }) {
         <Text variant="callout" color="secondaryText" style={styles.subtitle}>
           {formatBrandAndModel(item) || getCategoryLabel(item.category)}
         </Text>
-        <SyncStateText syncState={item.syncState} />
+        <SyncStateText syncState={failure ? 'failed' : item.syncState} />
       </Section>
       {failure && (
         <Banner

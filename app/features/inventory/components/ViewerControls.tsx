@@ -105,5 +105,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: spacing.sm,
   },
-  error: { alignItems: 'center', gap: spacing.lg, padding: spacing.xxl },
+  error: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    marginVertical: 'auto',
+    padding: spacing.xxl,
+  },
 });

@@ -99,5 +99,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  provider: { flexShrink: 1 },
+  // With less width than flexBasis for the provider, the badge wraps under it.
+  provider: { flexGrow: 1, flexBasis: '60%' },
 });

@@ -134,6 +134,16 @@ describe('with items', () => {
     expect(getItemNames()).toHaveLength(3);
   });
 
+  it('clears the filter when the item form is opened', async () => {
+    const { navigation } = await renderScreen(InventoryScreen, inventory);
+    await fillField(SEARCH_LABEL, 'x13');
+
+    await pressButton('Add item');
+    await act(async () => navigation.goBack());
+
+    expect(getItemNames()).toHaveLength(3);
+  });
+
   it('marks an item that has not synced', async () => {
     await renderScreen(InventoryScreen, {
       items: [buildItem({ syncState: 'local' })],

@@ -42,6 +42,12 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
     [navigation],
   );
 
+  const handleAdd = () => {
+    // An active filter could hide the new item.
+    setFilter({});
+    navigation.navigate('ItemForm');
+  };
+
   const renderRow = (row: ListRow, index: number) =>
     isEntry(row) ? (
       <CardCell
@@ -78,7 +84,7 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
     <ListScreen
       title={t('list.title')}
       hasLargeTitle
-      headerRight={<InventoryHeaderButtons />}
+      headerRight={<InventoryHeaderButtons onAdd={handleAdd} />}
       data={rows}
       keyExtractor={row => (isEntry(row) ? row.item.id : row.fixPriority)}
       getItemType={row => (isEntry(row) ? 'entry' : 'header')}
@@ -96,7 +102,9 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
           )}
         </>
       }
-      ListEmptyComponent={hasItems ? noMatchState : <EmptyInventory />}
+      ListEmptyComponent={
+        hasItems ? noMatchState : <EmptyInventory onAdd={handleAdd} />
+      }
     />
   );
 }

@@ -22,7 +22,7 @@ import { SYNC_SUMMARY_ICONS, useSyncSummary } from '../hooks/useSyncSummary';
 export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
   const { t } = useTranslation(['inventory', 'common']);
   const dispatch = useAppDispatch();
-  const { isSyncing, errorCode, lastSyncedAt, pendingCount } = useSyncStatus();
+  const { errorCode, lastSyncedAt, pendingCount } = useSyncStatus();
   const summary = useSyncSummary();
   const hasFailed = summary === 'failed';
   useAnnouncement(t(`sync.summary.${summary}`));
@@ -55,7 +55,7 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>) {
         <Button
           icon="sync"
           label={hasFailed ? t('common:retry') : t('sync.syncNow')}
-          isBusy={isSyncing}
+          isBusy={summary === 'syncing'}
           isDisabled={summary === 'offline'}
           onPress={() => dispatch(retrySync())}
         />

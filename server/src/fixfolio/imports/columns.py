@@ -36,8 +36,8 @@ WARRANTY_LENGTH_COLUMNS = (Column.WARRANTY_YEARS, Column.WARRANTY_LENGTH, Column
 # Names are in order of preference. Matching ignores case, spacing and punctuation.
 _COLUMN_NAMES = {
     Column.NAME: (
-        "item name, product name, asset name, HB.name, name, item, product, device, title, "
-        "item description, description"
+        "item name, product name, asset name, HB.name, name, item, items, product, device, "
+        "appliance, asset, equipment, title, item description, description"
     ),
     Column.BRAND: "brand, manufacturer, HB.manufacturer, make, maker",
     Column.PURCHASE_DATE: (
@@ -73,7 +73,7 @@ _COLUMN_NAMES = {
         "warranty end, warranty end date, warranty ends, warranty expires, HB.warranty_expires, "
         "warranty expiry, warranty expiry date, warranty expiration, warranty expiration date, "
         "warranty until, guarantee ends, guarantee expires, guarantee until, expiration date, "
-        "expires"
+        "guarantee expiry, expires"
     ),
     Column.WARRANTY_IS_LIFETIME: "lifetime warranty, HB.lifetime_warranty, is lifetime",
     Column.WARRANTY_REMINDER: "warranty reminder",

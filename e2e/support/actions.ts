@@ -1,4 +1,4 @@
-import type { FileChooser, Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
 
 import { readCode } from './accounts';
 

@@ -7,7 +7,7 @@ import type { ChangeSet } from '@app/data/sync/changeSets';
 import { createOwner } from '../support/accounts';
 import { startDevice } from './device';
 import {
-  getSurvivingIds,
+  getExpectedIds,
   type History,
   type Operation,
   operationArbitrary,
@@ -42,7 +42,7 @@ async function checkConvergence(operations: Operation[]) {
   expect(indexRecords(first.getChangeSet())).toEqual(serverRecords);
   expect(indexRecords(second.getChangeSet())).toEqual(serverRecords);
   expect(new Set(serverRecords.keys())).toEqual(
-    new Set(getSurvivingIds(history)),
+    new Set(getExpectedIds(history)),
   );
 }
 

@@ -59,3 +59,11 @@ export async function startDevice(session: Session) {
     },
   };
 }
+
+/** Syncs each of `devices` and leaves it offline. */
+export async function syncInOrder(...devices: Device[]) {
+  for (const device of devices) {
+    await device.reconnect();
+    device.services.network.setOnline(false);
+  }
+}

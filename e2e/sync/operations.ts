@@ -12,7 +12,7 @@ import { buildItem, buildRepair, buildWarranty } from '@test/factories/records';
 
 import type { Device } from './device';
 
-/** What the users did, from which the surviving records follow. */
+/** The creations and deletions so far, which determine the expected records. */
 export interface History {
   createdRecords: InventoryRecord[];
   deletedIds: Set<string>;
@@ -21,7 +21,7 @@ export interface History {
 interface OperationContext {
   device: Device;
   history: History;
-  /** A record that device has. */
+  /** One of the records on `device`. */
   target: InventoryRecord;
   text: string;
 }
@@ -109,7 +109,7 @@ export async function runOperation(
     : createRecord(context, buildItem()));
 }
 
-export function getSurvivingIds({
+export function getExpectedIds({
   createdRecords,
   deletedIds,
 }: History): string[] {

@@ -112,6 +112,22 @@ async def test_cursor_does_not_skip_a_slow_transaction(owner, item, db, session_
     assert {record["id"] for record in result["items"]} == {slow_item["id"], fast_item["id"]}
 
 
+async def test_push_reports_the_cursor_before_it(owner, item):
+    cursor = (await pull_changes(owner.client))["cursor"]
+
+    result = await push_changes(owner.client, items=[build_item()])
+
+    assert result["previousCursor"] == cursor
+
+
+async def test_push_reports_the_cursor_after_it(owner, item):
+    result = await push_changes(
+        owner.client, items=[build_item()], deletions=[build_deletion("item", item)]
+    )
+
+    assert result["cursor"] == (await pull_changes(owner.client))["cursor"]
+
+
 async def test_statement_count_does_not_grow_with_the_record_count(count_sync_statements):
     assert await count_sync_statements(50) == await count_sync_statements(2)
 

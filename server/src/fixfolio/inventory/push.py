@@ -18,6 +18,7 @@ MAX_ACCOUNT_RECORD_COUNT = 100_000
 async def apply_changes(db: AsyncSession, owner_id: UUID, changes: PushRequest) -> PushResponse:
     """Store `changes`; return what the client must change to match the server."""
     state = await lock_sync_state(db, owner_id)
+    previous_revision = state.revision
     now = get_server_time()
 
     requested_keys = {RecordKey(deletion.type, deletion.id) for deletion in changes.deletions}
@@ -34,6 +35,8 @@ async def apply_changes(db: AsyncSession, owner_id: UUID, changes: PushRequest) 
             **await _load_differing_records(db, owner_id, changes, plan),
             "deletions": [key._asdict() for key in sorted(cascaded_keys | plan.deleted_keys)],
             "rejections": plan.rejections,
+            "previous_cursor": previous_revision,
+            "cursor": state.revision,
             "server_time": now,
             "epoch": state.epoch,
         }

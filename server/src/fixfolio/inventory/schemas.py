@@ -193,14 +193,17 @@ class PushRequest(ChangeSet):
 
 
 class SyncResponse(ChangeSet):
+    cursor: int
     server_time: dt.datetime
     epoch: UUID = Field(description="When it changes, push every record and pull from cursor 0.")
 
 
 class PushResponse(SyncResponse):
     rejections: list[Rejection]
+    previous_cursor: int = Field(
+        description="The cursor before this push. A client with another cursor has changes to pull."
+    )
 
 
 class PullResponse(SyncResponse):
-    cursor: int
     has_more: bool

@@ -13,6 +13,7 @@ from fixfolio.erasure.commands import commands as erasure_commands
 from fixfolio.inventory.commands import commands as inventory_commands
 from fixfolio.messaging.commands import commands as messaging_commands
 from fixfolio.migrations.runner import upgrade_database
+from fixfolio.roles.commands import commands as role_commands
 
 
 class ErrorReportingGroup(TyperGroup):
@@ -40,6 +41,7 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.add_typer(business_commands)
+app.add_typer(role_commands)
 app.add_typer(messaging_commands)
 app.add_typer(account_commands)
 app.add_typer(erasure_commands)

@@ -46,3 +46,7 @@ async def verify_code(client, email, code):
 
 async def sign_in(client, mailbox, email):
     return await verify_code(client, email, await request_code(client, mailbox, email))
+
+
+async def join_business(client, invite_code):
+    return await client.put("/account/role", json={"role": "business", "inviteCode": invite_code})

@@ -6,7 +6,7 @@ from uuid import UUID
 import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fixfolio.businesses import invites, postcode_loader, service, staff
+from fixfolio.businesses import invites, postcode_loader, service
 from fixfolio.businesses.importing import importer
 from fixfolio.businesses.models import Business
 from fixfolio.businesses.postcode_loader import PostcodeRow
@@ -85,13 +85,6 @@ def deactivate_business(business_id: UUID) -> None:
         lambda db: service.set_business_active(db, business_id, active=False)
     )
     typer.echo(f"Deactivated {business.name}.")
-
-
-@commands.command()
-def remove_staff(email_or_id: str) -> None:
-    """Remove an account from its business and sign it out."""
-    business = run_with_database(lambda db: staff.remove_staff(db, email_or_id))
-    typer.echo(f"Removed {email_or_id} from {business.name}.")
 
 
 def _report_progress(rows: Iterable[PostcodeRow], line_count: int) -> Iterator[PostcodeRow]:

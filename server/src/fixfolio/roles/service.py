@@ -1,14 +1,18 @@
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.accounts.codes import WRONG_CODE_LIMIT
 from fixfolio.accounts.models import Role, User
-from fixfolio.accounts.service import lock_active_user
-from fixfolio.accounts.sessions import close_user_sockets
+from fixfolio.accounts.service import get_user, lock_active_user, lock_user
+from fixfolio.accounts.sessions import close_user_sockets, revoke_user_sessions
 from fixfolio.businesses.invites import redeem_invite
-from fixfolio.core.errors import ApiError
+from fixfolio.businesses.models import Business, Invite
+from fixfolio.businesses.service import get_business
+from fixfolio.businesses.staff import deactivate_if_unreachable
+from fixfolio.core.errors import ApiError, NotFoundError
 from fixfolio.core.rate_limits import limit_failed_attempts
 from fixfolio.inventory.service import has_items
-from fixfolio.messaging.account_data import has_threads
+from fixfolio.messaging.account_data import close_threads, has_threads
 from fixfolio.roles.schemas import RoleChoice
 
 
@@ -32,6 +36,23 @@ async def set_role(db: AsyncSession, user: User, choice: RoleChoice) -> None:
     elif user.role == Role.BUSINESS:
         raise AlreadyStaffError(user)
     user.role = choice.role
+
+
+async def remove_staff(db: AsyncSession, email_or_id: str) -> Business:
+    """Detach an account from its business, sign it out and return that business."""
+    user = await get_user(db, email_or_id)
+    await lock_user(db, user.id)
+    if user.business_id is None:
+        raise NotFoundError(f"account {email_or_id!r} is not staff of any business")
+    business = await get_business(db, user.business_id)
+    await close_threads(db, user)
+    user.business_id = None
+    user.role = None
+    # An account may repeat its own invite code, which would restore its access.
+    await db.execute(delete(Invite).where(Invite.redeemed_by_id == user.id))
+    await revoke_user_sessions(db, user.id)
+    await deactivate_if_unreachable(db, business.id)
+    return business
 
 
 async def _join_business(db: AsyncSession, user: User, invite_code: str) -> None:

@@ -1,4 +1,4 @@
-import { openTab, pressButton } from './support/actions';
+import { openTab, pressButton, selectSheetAction } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
   attachPhotos,
@@ -62,6 +62,19 @@ test('a request reaches the inbox within 5 seconds and the reply reaches the own
   ).toBeVisible({ timeout: DELIVERY_TIMEOUT_MS });
 });
 
+test('going back from a sent request shows it in Messages', async ({
+  openDevice,
+}) => {
+  const owner = await createLaptopOwner();
+  const page = await openDevice({ login: owner.email });
+  await openComposeRequest(page);
+  await sendRequest(page, 'The screen flickers');
+
+  await page.getByLabel(/back$/i).click();
+
+  await expect(page.getByText('You: The screen flickers')).toBeVisible();
+});
+
 test('a seventh photo is refused with a limit notice', async ({
   openDevice,
 }) => {
@@ -113,7 +126,7 @@ test('asking another business sends the same text and photo', async ({
   await sendRequest(page, 'The hinge is cracked');
 
   await pressButton(page, 'Conversation options');
-  await pressButton(page, 'Ask another shop');
+  await selectSheetAction(page, 'Ask another shop');
   await pressButton(page, /^Lambeth Logic Boards/);
   await pressButton(page, 'Message');
   await pressButton(page, 'Send');

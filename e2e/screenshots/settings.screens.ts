@@ -35,6 +35,9 @@ test('business settings', async ({ openDevice }) => {
   await openTab(page, 'Settings');
   await page.context().setOffline(true);
   await captureScreen(page, 'settings/business-offline-blocked');
+
+  await pressButton(page, 'Delete my account and data');
+  await captureScreen(page, 'settings/delete-account-business-offline');
 });
 
 test('profile', async ({ openDevice }) => {
@@ -58,7 +61,6 @@ test('e-mail change', async ({ openDevice }) => {
   await captureScreen(page, 'settings/email-code');
 
   await fillField(page, 'Code', '000000');
-  await pressButton(page, 'Save');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'settings/email-code-wrong');
 });

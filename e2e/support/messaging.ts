@@ -5,13 +5,13 @@ import { expect, type Page } from '@playwright/test';
 import { WebSocket } from 'ws';
 
 import { createOwner } from './accounts';
-import { fillField, pickFiles, pressButton } from './actions';
+import { fillField, pickPhotos, pressButton } from './actions';
 import { searchByPostcode } from './businesses';
 
 export const BUSINESS_NAME = 'Holborn Laptop Clinic';
 export const BUSINESS_LOGIN = 'holborn-laptop-clinic@example.com';
 
-/** The unique name tells this owner's thread from the others in the business's inbox. */
+/** The unique name distinguishes this owner's thread from the others in the business's inbox. */
 export async function createLaptopOwner() {
   const owner = await createOwner({
     items: [
@@ -44,9 +44,8 @@ export async function attachPhotos(
   photoCount: number,
 ): Promise<void> {
   await pressButton(page, 'Add photo');
-  await pickFiles(
+  await pickPhotos(
     page,
-    'Choose from library',
     Array(photoCount).fill('dev/seed/pictures/laptop.jpg'),
   );
   await page

@@ -32,14 +32,6 @@ export const codeFormSchema = z.object({
     .length(CODE_LENGTH, t('incompleteCode')),
 });
 
-export const codeInputProps = {
-  label: t('code'),
-  placeholder: t('codePlaceholder'),
-  inputMode: 'numeric',
-  autoComplete: 'one-time-code',
-  autoFocus: true,
-} as const;
-
 export const displayNameFormSchema = z.object({
   displayName: createTextSchema(t('name'), MAX_LINE_LENGTH),
 });

@@ -1,8 +1,8 @@
 export {
   codeFormSchema,
-  codeInputProps,
   displayNameFormSchema,
   displayNameInputProps,
   emailFormSchema,
   emailInputProps,
 } from './accountFields';
+export { CodeField } from './CodeField';

@@ -32,6 +32,7 @@ export function QueryPlaceholder({
   if (query.isError) {
     return (
       <ErrorState
+        title={t('query.failedTitle')}
         message={getErrorMessage(query.error)}
         onRetry={query.refetch}
         isRetrying={query.isFetching}

@@ -12,7 +12,7 @@ import {
 import { captureScreen } from '../captureScreen';
 
 const LONG_ITEM_NAME =
-  'Convertible touchscreen laptop with docking station, stylus and extended battery';
+  'Convertible laptop 21F2001EUK21F2001EUK21F2001EUK21F2001EUK with docking station';
 
 test('compose request', async ({ openDevice }) => {
   const page = await openDevice({ login: 'owner' });

@@ -3,6 +3,7 @@ import {
   fillField,
   openTab,
   pressButton,
+  selectSheetAction,
 } from '../../support/actions';
 import { test } from '../../support/fixtures';
 import {
@@ -30,7 +31,7 @@ test('thread of an owner', async ({ openDevice }) => {
   await pressButton(page, 'Conversation options');
   await captureScreen(page, 'messaging/thread-menu');
 
-  await pressButton(page, 'Change shared contact details');
+  await pressButton(page, 'Contact details');
   await page.getByRole('switch').first().waitFor();
   await captureScreen(page, 'messaging/thread-sharing');
 
@@ -52,12 +53,12 @@ test('thread of a business', async ({ openDevice }) => {
 
   await attachPhotos(page, 1);
   await pressButton(page, 'Add photo');
-  await pressButton(page, 'Take a photo');
+  await selectSheetAction(page, 'Take a photo');
   await page.getByRole('button', { name: 'Open Settings' }).waitFor();
   await captureScreen(page, 'messaging/thread-camera-denied');
 
   await pressButton(page, 'Conversation options');
-  await pressButton(page, 'Report');
+  await selectSheetAction(page, 'Report');
   await page.getByRole('radio', { name: 'Spam' }).click();
   await captureScreen(page, 'messaging/thread-report');
 });
@@ -79,7 +80,7 @@ test('long and blocked thread', async ({ openDevice }) => {
   await captureScreen(page, 'messaging/thread-long');
 
   await pressButton(page, 'Conversation options');
-  await pressButton(page, 'Block');
+  await selectSheetAction(page, 'Block');
   await answerAlert(page, 'Block');
   await page.getByRole('button', { name: 'Unblock' }).waitFor();
   await captureScreen(page, 'messaging/thread-blocked');

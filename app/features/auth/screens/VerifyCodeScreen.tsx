@@ -4,18 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@app/api/errors';
-import { codeFormSchema, codeInputProps } from '@app/components/accounts';
+import { CodeField, codeFormSchema } from '@app/components/accounts';
 import { useAppDispatch } from '@app/data/hooks';
 import { requestSignInCode, verifySignInCode } from '@app/data/session';
 import type { ScreenProps } from '@app/routes';
-import {
-  Button,
-  FormCard,
-  IconTile,
-  Section,
-  TextField,
-  useSnackbar,
-} from '@app/ui';
+import { Button, FormCard, IconTile, Section, useSnackbar } from '@app/ui';
 
 import { AuthLayout } from '../components/AuthLayout';
 
@@ -31,7 +24,6 @@ export function VerifyCodeScreen({
     resolver: zodResolver(codeFormSchema),
     defaultValues: { code: '' },
   });
-  const { isSubmitting } = form.formState;
 
   function showError(error: unknown) {
     form.setError('code', { message: getErrorMessage(error) });
@@ -50,14 +42,6 @@ export function VerifyCodeScreen({
     dispatch(verifySignInCode({ email, code })).catch(showError),
   );
 
-  const handleCodeChange = (code: string) => {
-    form.setValue('code', code);
-    form.clearErrors();
-    if (codeFormSchema.safeParse({ code }).success && !isSubmitting) {
-      handleSubmit();
-    }
-  };
-
   return (
     <AuthLayout
       illustration={<IconTile icon="email-outline" color="blue" size={76} />}
@@ -69,17 +53,12 @@ export function VerifyCodeScreen({
         fieldNames={['code']}
         footer={t('footer')}
       >
-        <TextField
-          control={form.control}
-          name="code"
-          onChangeText={handleCodeChange}
-          {...codeInputProps}
-        />
+        <CodeField control={form.control} onComplete={handleSubmit} />
       </FormCard>
       <Section>
         <Button
           label={t('submit')}
-          isBusy={isSubmitting}
+          isBusy={form.formState.isSubmitting}
           onPress={handleSubmit}
         />
         <Button

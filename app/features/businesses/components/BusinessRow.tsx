@@ -10,12 +10,15 @@ import { BusinessAvatar } from './BusinessAvatar';
 interface BusinessRowProps {
   business: NearbyBusiness;
   isSelected: boolean;
+  /** Whether the user already has a thread with the business. */
+  hasThread: boolean;
   onPress: () => void;
 }
 
 export function BusinessRow({
   business,
   isSelected,
+  hasThread,
   onPress,
 }: BusinessRowProps) {
   const { t } = useTranslation('businesses');
@@ -50,6 +53,7 @@ export function BusinessRow({
           color="success"
         />
       )}
+      {hasThread && <StatusText icon="history" label={t('hasThread')} />}
     </Row>
   );
 }

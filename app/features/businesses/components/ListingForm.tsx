@@ -9,6 +9,7 @@ import { FormCard, FormScreen, TextField } from '@app/ui';
 
 import {
   getFieldErrors,
+  getListingChanges,
   getListingFormValues,
   listingFormSchema,
   type ListingFormValues,
@@ -21,7 +22,7 @@ export function ListingForm({ business }: { business: Business }) {
   const { mutateAsync: updateBusiness } = useUpdateBusiness(business.id);
   const form = useForm({
     resolver: zodResolver(listingFormSchema),
-    // A refetch updates the untouched fields, so Save does not undo an edit by other staff.
+    // A refetch updates the fields that the user has not edited.
     values: getListingFormValues(business),
     resetOptions: {
       keepDirtyValues: true,
@@ -33,7 +34,7 @@ export function ListingForm({ business }: { business: Business }) {
 
   const handleSubmit = async (values: ListingFormValues) => {
     try {
-      await updateBusiness(values);
+      await updateBusiness(getListingChanges(values, business));
     } catch (error) {
       const fieldErrors = getFieldErrors(error);
       if (fieldErrors.length === 0) {

@@ -35,6 +35,7 @@ export function PostcodeForm({ isPrimary, onSubmit }: PostcodeFormProps) {
         control={form.control}
         fieldNames={['postcode']}
         title={isPrimary ? undefined : t('postcodeHeading')}
+        footer={t('postcodeFooter')}
       >
         <TextField
           control={form.control}

@@ -74,6 +74,7 @@ export function SearchOptionsForm({
         control={control}
         fieldNames={['postcode']}
         title={t('options.location')}
+        footer={t('origin.postcodeFooter')}
       >
         <TextField
           control={control}

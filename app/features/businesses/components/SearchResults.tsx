@@ -23,12 +23,14 @@ import { SearchBar } from './SearchBar';
 
 interface SearchResultsProps {
   search: BusinessSearch;
+  contactedBusinessIds: string[];
   onSearchChange: (changes: Partial<BusinessSearch>) => void;
   onBusinessPress: (business: NearbyBusiness) => void;
 }
 
 export function SearchResults({
   search,
+  contactedBusinessIds,
   onSearchChange,
   onBusinessPress,
 }: SearchResultsProps) {
@@ -101,6 +103,7 @@ export function SearchResults({
         <CardCell isFirst={index === 0} isLast={index === loadedCount - 1}>
           <BusinessRow
             business={business}
+            hasThread={contactedBusinessIds.includes(business.id)}
             isSelected={business.id === selectedId}
             onPress={() => onBusinessPress(business)}
           />

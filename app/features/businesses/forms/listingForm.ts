@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
 import { ApiError, getErrorMessage } from '@app/api/errors';
@@ -47,6 +48,18 @@ export function getListingFormValues(business: Business): ListingFormValues {
     address: business.address,
     postcode: business.postcode,
   };
+}
+
+/** Omits unchanged fields, so that a save does not undo an edit by other staff. */
+export function getListingChanges(
+  values: ListingFormValues,
+  business: Business,
+): Partial<ListingFormValues> {
+  const storedValues: Record<string, unknown> = getListingFormValues(business);
+  const changedEntries = Object.entries(values).filter(
+    ([name, value]) => !shallowEqual(value, storedValues[name]),
+  );
+  return Object.fromEntries(changedEntries);
 }
 
 /** The fields that the server refused. Empty when error concerns no field. */

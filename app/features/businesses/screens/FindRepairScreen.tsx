@@ -6,6 +6,7 @@ import {
   useSearchPreferences,
 } from '@app/data/businesses';
 import { useItem } from '@app/data/inventory';
+import { useThreadList } from '@app/data/messaging';
 import type { NearbyBusiness } from '@app/domain/businesses';
 import { isRepairCategory } from '@app/domain/categories';
 import type { ScreenProps } from '@app/routes';
@@ -23,6 +24,7 @@ export function FindRepairScreen({
   const { t } = useTranslation('businesses', { keyPrefix: 'findRepair' });
   const { category: fallbackCategory, ...requestContext } = route.params ?? {};
   const item = useItem(requestContext.itemId);
+  const { entries } = useThreadList({ itemId: requestContext.itemId });
   const { preferences, updatePreferences } = useSearchPreferences();
   const [category, setCategory] = useSearchCategory(
     item?.category ?? fallbackCategory,
@@ -68,6 +70,7 @@ export function FindRepairScreen({
   return origin ? (
     <SearchResults
       search={{ ...filter, origin }}
+      contactedBusinessIds={entries.map(({ thread }) => thread.businessId)}
       onSearchChange={handleSearchChange}
       onBusinessPress={handleBusinessPress}
     />

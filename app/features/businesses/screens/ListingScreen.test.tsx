@@ -104,6 +104,17 @@ describe('ListingForm', () => {
     expect(await screen.findByDisplayValue('1 New Street')).toBeOnTheScreen();
   });
 
+  it('sends only the changed fields', async () => {
+    const { api } = await renderListingForm();
+    await fillField('Description', 'Wheel building.');
+
+    await pressButton('Save');
+
+    expect(api.getRequests('patch', PATH)[0].body).toEqual({
+      description: 'Wheel building.',
+    });
+  });
+
   it('requires a name', async () => {
     await renderListingForm();
     await fillField('Shop name', ' ');

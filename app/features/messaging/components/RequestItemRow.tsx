@@ -48,6 +48,7 @@ export function RequestItemRow({ businessId, item }: RequestItemRowProps) {
   return (
     <Row
       title={item.name}
+      numberOfLines={3}
       subtitle={formatBrandAndModel(item)}
       leading={<IconTile {...CATEGORY_ICONS[item.category]} />}
       trailing={<WarrantyBadge status={item.warrantyStatus} />}

@@ -33,6 +33,7 @@ export function RequestPhotosCard({ control, itemId }: RequestPhotosCardProps) {
         photoCount: photos.length,
         maxCount: MAX_MESSAGE_PHOTOS,
       })}
+      placeholder={t('compose.photosPlaceholder')}
       photos={photos}
       onChange={onChange}
       remainingCount={remainingCount}

@@ -11,7 +11,7 @@ export function SharedContactRows({ thread }: { thread: Thread }) {
   const { sharedPhone, sharedEmail } = thread;
 
   if (sharedPhone === null && sharedEmail === null) {
-    return <ValueRow label={t('contact')} value={t('messagesOnly')} />;
+    return <ValueRow label={t('contact')} value={t('notShared')} />;
   }
   return (
     <>

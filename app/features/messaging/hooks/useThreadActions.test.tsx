@@ -81,7 +81,7 @@ it('sends a report with the chosen reason', async () => {
 it('stops sharing the e-mail address', async () => {
   const { api, thread } = await openThread({ sharedEmail: 'sam@example.com' });
   api.on('patch', '/threads/{id}', () => thread);
-  await chooseMenuAction('Change shared contact details');
+  await chooseMenuAction('Contact details');
   await setSwitch('Share my e-mail', false);
 
   await pressButton('Save');

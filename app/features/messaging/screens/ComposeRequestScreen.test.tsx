@@ -44,7 +44,7 @@ async function renderCompose({
     ...messaging,
     items: [bike, laptop],
     params: { businessId: business.id, ...params },
-    screens: { ItemPicker: ItemPickerScreen },
+    screens: { ItemPicker: ItemPickerScreen, Thread: () => null },
     ...options,
   });
   await screen.findByLabelText('Notes');
@@ -140,6 +140,17 @@ describe('message', () => {
     expect(await screen.findByText(/Free up some space/)).toBeVisible();
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Since Monday.');
   });
+});
+
+it('leaves only the Messages tab under the new thread', async () => {
+  const { navigation, sendRequest } = await renderCompose();
+
+  await sendRequest();
+
+  expect(navigation.getRootState().routes).toMatchObject([
+    { name: 'Tabs', params: { screen: 'MessagesTab' } },
+    { name: 'Thread' },
+  ]);
 });
 
 describe('sharing', () => {

@@ -18,6 +18,22 @@ export function ComposeRequestScreen({
   const contentQuery = useRequestContent(sourceThreadId);
   const isContentMissing = sourceThreadId !== undefined && !contentQuery.data;
 
+  // Back from the new thread leads to Messages, not through the search again.
+  const handleSent = (threadId: string) => {
+    const [tabsRoute] = navigation.getState().routes;
+    navigation.reset({
+      index: 1,
+      routes: [
+        {
+          key: tabsRoute?.key,
+          name: 'Tabs',
+          params: { screen: 'MessagesTab' },
+        },
+        { name: 'Thread', params: { threadId } },
+      ],
+    });
+  };
+
   if (!businessQuery.data || isContentMissing) {
     return (
       <ScrollScreen title={t('compose.title')} headerLeft={<CancelButton />}>
@@ -32,7 +48,7 @@ export function ComposeRequestScreen({
       business={businessQuery.data}
       itemId={itemId}
       sourceRequest={contentQuery.data}
-      onSent={threadId => navigation.replace('Thread', { threadId })}
+      onSent={handleSent}
     />
   );
 }

@@ -1,19 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@app/api/errors';
-import { codeFormSchema, codeInputProps } from '@app/components/accounts';
+import { CodeField, codeFormSchema } from '@app/components/accounts';
 import { useAppDispatch } from '@app/data/hooks';
-import { confirmEmailChange } from '@app/data/session';
-import {
-  ButtonRow,
-  Card,
-  FormCard,
-  FormScreen,
-  Introduction,
-  TextField,
-} from '@app/ui';
+import { confirmEmailChange, requestEmailChange } from '@app/data/session';
+import { ButtonRow, Card, FormCard, FormScreen, Introduction } from '@app/ui';
 
 interface EmailCodeFormProps {
   email: string;
@@ -26,6 +20,10 @@ export function EmailCodeForm({ email, onRestart }: EmailCodeFormProps) {
   const form = useForm({
     resolver: zodResolver(codeFormSchema),
     defaultValues: { code: '' },
+  });
+  const resendMutation = useMutation({
+    mutationFn: () => dispatch(requestEmailChange(email)),
+    onSuccess: () => form.reset(),
   });
 
   return (
@@ -41,14 +39,17 @@ export function EmailCodeForm({ email, onRestart }: EmailCodeFormProps) {
         message={t('codeSent', { email })}
       />
       <FormCard control={form.control} fieldNames={['code']}>
-        <TextField
-          control={form.control}
-          name="code"
-          enterKeyHint="go"
-          {...codeInputProps}
-        />
+        <CodeField control={form.control} />
       </FormCard>
-      <Card>
+      <Card
+        footer={resendMutation.isSuccess ? t('resent') : undefined}
+        errors={[resendMutation.error && getErrorMessage(resendMutation.error)]}
+      >
+        <ButtonRow
+          label={t('resend')}
+          isBusy={resendMutation.isPending}
+          onPress={resendMutation.mutate}
+        />
         <ButtonRow label={t('restart')} onPress={onRestart} />
       </Card>
     </FormScreen>

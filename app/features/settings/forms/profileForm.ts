@@ -17,10 +17,23 @@ export const profileFormSchema = displayNameFormSchema.extend({
 });
 
 type ProfileFormValues = z.input<typeof profileFormSchema>;
+type ProfileFormOutput = z.output<typeof profileFormSchema>;
 
 export function getProfileFormValues({
   displayName,
   phone,
 }: User): ProfileFormValues {
   return { displayName, phone: phone ? formatPhoneNumber(phone) : '' };
+}
+
+/** Omits an unchanged field, so that a save does not undo an edit on another device. */
+export function getProfileChanges(
+  { displayName, phone }: ProfileFormOutput,
+  initialUser: User,
+): Partial<ProfileFormOutput> {
+  return {
+    displayName:
+      displayName === initialUser.displayName ? undefined : displayName,
+    phone: phone === initialUser.phone ? undefined : phone,
+  };
 }

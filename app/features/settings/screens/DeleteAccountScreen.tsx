@@ -15,21 +15,20 @@ export function DeleteAccountScreen({
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirmation();
   const role = useUser().role ?? 'owner';
+  // The confirmation is part of the mutation, so the row is disabled from the first press.
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => dispatch(deleteAccount()),
+    async mutationFn() {
+      const isConfirmed = await requestConfirmation({
+        title: t('confirmTitle'),
+        message: t('confirmMessage'),
+        confirmLabel: t('confirm'),
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await dispatch(deleteAccount());
+      }
+    },
   });
-
-  const handleDeletePress = async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('confirmTitle'),
-      message: t('confirmMessage'),
-      confirmLabel: t('confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      mutate();
-    }
-  };
 
   return (
     <ScrollScreen title={t('title')}>
@@ -62,7 +61,7 @@ export function DeleteAccountScreen({
           isDestructive
           label={t('submit')}
           isBusy={isPending}
-          onPress={handleDeletePress}
+          onPress={mutate}
         />
       </Card>
     </ScrollScreen>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,22 +9,29 @@ import { useAppDispatch } from '@app/data/hooks';
 import { updateAccount, useUser } from '@app/data/session';
 import { FormCard, FormScreen, TextField } from '@app/ui';
 
-import { getProfileFormValues, profileFormSchema } from '../forms/profileForm';
+import {
+  getProfileChanges,
+  getProfileFormValues,
+  profileFormSchema,
+} from '../forms/profileForm';
 
 export function ProfileFormScreen() {
   const { t } = useTranslation('settings', { keyPrefix: 'profile' });
   const dispatch = useAppDispatch();
   const user = useUser();
+  const [initialUser] = useState(user);
   const form = useForm({
     resolver: zodResolver(profileFormSchema),
-    defaultValues: getProfileFormValues(user),
+    defaultValues: getProfileFormValues(initialUser),
   });
 
   return (
     <FormScreen
       title={t('title')}
       form={form}
-      onSubmit={values => dispatch(updateAccount(values))}
+      onSubmit={values =>
+        dispatch(updateAccount(getProfileChanges(values, initialUser)))
+      }
       getErrorMessage={getErrorMessage}
     >
       <FormCard

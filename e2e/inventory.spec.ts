@@ -2,7 +2,12 @@ import type { Page } from '@playwright/test';
 import dayjs from 'dayjs';
 
 import { createOwner } from './support/accounts';
-import { fillField, pickFiles, pressButton } from './support/actions';
+import {
+  fillField,
+  pickPhotos,
+  pressButton,
+  selectSheetAction,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 function getRow(page: Page, name: RegExp) {
@@ -126,7 +131,7 @@ test('the priority filter orders items as fix now, fix later, fine', async ({
   const page = await openDevice({ login: email });
 
   await pressButton(page, 'Priority');
-  await pressButton(page, 'All priorities');
+  await selectSheetAction(page, 'All priorities');
 
   await expect(getRow(page, /^Item/)).toContainText([
     'Item B',
@@ -143,9 +148,7 @@ test('a photo added on one device appears on a second device', async ({
   await pressButton(firstPage, /^Road bike/);
   await pressButton(firstPage, 'Add photos');
   const uploadPromise = firstPage.waitForResponse('**/photos');
-  await pickFiles(firstPage, 'Choose from library', [
-    'dev/seed/pictures/bike.jpg',
-  ]);
+  await pickPhotos(firstPage, ['dev/seed/pictures/bike.jpg']);
   await uploadPromise;
 
   const secondPage = await openDevice({ login: email });

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { createOwner } from '../support/accounts';
-import { fillField, openTab, pickFiles, pressButton } from '../support/actions';
+import {
+  fillField,
+  openTab,
+  pickPhotos,
+  pressButton,
+  selectSheetAction,
+} from '../support/actions';
 import { test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 import { scrollToHeading } from './scrollToHeading';
@@ -19,12 +25,12 @@ test('inventory', async ({ openDevice }) => {
   await captureScreen(page, 'inventory/list-priority-sheet');
 
   // An action sheet keeps the colour scheme in which it was opened.
-  await pressButton(page, 'Cancel');
+  await selectSheetAction(page, 'Cancel');
   await page.emulateMedia({ colorScheme: 'dark' });
   await pressButton(page, 'Priority');
   await captureScreen(page, 'inventory/list-priority-sheet-dark');
 
-  await pressButton(page, 'Fix now');
+  await selectSheetAction(page, 'Fix now');
   await page.context().setOffline(true);
   await captureScreen(page, 'inventory/list-filtered-offline');
 
@@ -58,7 +64,7 @@ test('item detail', async ({ openDevice }) => {
   await pressButton(page, /^Laptop/);
   await captureScreen(page, 'inventory/detail');
 
-  await pressButton(page, /^Condition · 1/);
+  await pressButton(page, /Condition · 1/);
   await pressButton(page, 'Next photo');
   await captureScreen(page, 'inventory/photo-viewer');
 });
@@ -70,7 +76,7 @@ test('photos that are not downloaded', async ({ openDevice }) => {
   await pressButton(page, /^Walking boots/);
   await captureScreen(page, 'inventory/detail-offline');
 
-  await pressButton(page, /^Condition · 1/);
+  await pressButton(page, /Condition · 1/);
   await captureScreen(page, 'inventory/photo-viewer-error');
 });
 
@@ -105,11 +111,7 @@ test('long content and failed uploads', async ({ openDevice }) => {
 
   await pressButton(page, 'Edit');
   await pressButton(page, 'Add photo');
-  await pickFiles(
-    page,
-    'Choose from library',
-    Array(20).fill('dev/seed/pictures/bike.jpg'),
-  );
+  await pickPhotos(page, Array(20).fill('dev/seed/pictures/bike.jpg'));
   await page
     .getByRole('button', { name: 'Photo 20 of 20' })
     .waitFor({ timeout: 90_000 });

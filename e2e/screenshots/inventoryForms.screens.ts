@@ -1,5 +1,5 @@
 import { createOwner } from '../support/accounts';
-import { fillField, pressButton } from '../support/actions';
+import { fillField, pressButton, selectSheetAction } from '../support/actions';
 import { test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 import { scrollToHeading } from './scrollToHeading';
@@ -10,7 +10,7 @@ test('new item', async ({ openDevice }) => {
   await captureScreen(page, 'inventory/item-form-new');
 
   await pressButton(page, 'Add receipt');
-  await pressButton(page, 'Take a photo');
+  await selectSheetAction(page, 'Take a photo');
   await page.getByText('Open Settings').waitFor();
   await scrollToHeading(page, 'Receipts');
   await captureScreen(page, 'inventory/item-form-camera-denied');

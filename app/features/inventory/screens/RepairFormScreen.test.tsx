@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import type { AppStore } from '@app/data/store';
 import { queueActionSheetChoice } from '@test/actionSheet';
 import { buildBusiness } from '@test/factories/businesses';
@@ -35,6 +37,14 @@ it('saves a typed business while offline', async () => {
   expect(getRepairs(store)).toMatchObject([
     { businessName: 'My neighbour', businessId: null },
   ]);
+});
+
+it('confirms the save', async () => {
+  await renderDescribedRepair();
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Repair saved')).toBeOnTheScreen();
 });
 
 it('links a business chosen from the directory', async () => {

@@ -13,7 +13,7 @@ import {
 import { MAX_ITEM_PHOTOS } from '@app/domain/limits';
 import { usePlatformServices } from '@app/platform';
 import type { ScreenProps } from '@app/routes';
-import { DateField, FormCard, TextField } from '@app/ui';
+import { DateField, FormCard, TextField, useSnackbar } from '@app/ui';
 
 import { BusinessField } from '../components/BusinessField';
 import { OutcomeFields } from '../components/OutcomeFields';
@@ -33,6 +33,7 @@ export function RepairFormScreen({ route }: ScreenProps<'RepairForm'>) {
   const { locale } = usePlatformServices();
   const dispatch = useAppDispatch();
   const offerToMarkFine = useMarkFineOffer();
+  const showSnackbar = useSnackbar();
   const today = useToday();
   const item = useItem(itemId);
   const repair = useRepair(repairId);
@@ -66,6 +67,8 @@ export function RepairFormScreen({ route }: ScreenProps<'RepairForm'>) {
     if (item && isNewlyFixed) {
       await offerToMarkFine(item);
     }
+    // The form also opens from a thread, which does not list repairs.
+    showSnackbar(t('repairForm.saved'));
   };
 
   return (

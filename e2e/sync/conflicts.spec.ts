@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { saveItem } from '@app/data/inventory/edits';
 import { deleteRecord } from '@app/data/inventory/localChanges';
+import { syncNow } from '@app/data/sync/run';
 import { formatDate, toCalendarDate } from '@app/domain/dates';
 import type { Item } from '@app/domain/records';
 import { buildItem } from '@test/factories/records';
@@ -86,6 +87,20 @@ test('a later edit wins although its clock is an hour slow', async () => {
   await syncInOrder(first, second);
 
   expect(second.getRecords()).toMatchObject([{ name: 'Later' }]);
+});
+
+test('a device that stays online receives other changes with its next edit', async () => {
+  await first.reconnect();
+  await editItem(second, { name: 'From the second device' });
+  await syncInOrder(second);
+
+  await first.dispatch(saveItem({ item: buildItem({ name: 'Added' }) }));
+  await first.dispatch(syncNow('push'));
+
+  expect(first.getRecords()).toMatchObject([
+    { name: 'From the second device' },
+    { name: 'Added' },
+  ]);
 });
 
 test('a record that the server refuses does not block the others', async () => {

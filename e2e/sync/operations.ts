@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { getErrorCode } from '@app/api/errors';
 import { saveItem, saveRepair, saveWarranty } from '@app/data/inventory/edits';
 import { deleteRecord } from '@app/data/inventory/localChanges';
 import { syncNow } from '@app/data/sync/run';
@@ -104,9 +105,21 @@ export async function runOperation(
   const records = device.getRecords();
   const target = records[targetIndex % records.length];
   const context = { device, history, text };
-  await (target
-    ? OPERATIONS[name]({ ...context, target })
-    : createRecord(context, buildItem()));
+  if (!target) {
+    await createRecord(context, buildItem());
+    return;
+  }
+  try {
+    await OPERATIONS[name]({ ...context, target });
+  } catch (error) {
+    // A background pull can apply the other device's deletion just before the save.
+    const isExpected =
+      getErrorCode(error) === 'record_deleted' &&
+      history.deletedIds.has(getItemId(target));
+    if (!isExpected) {
+      throw error;
+    }
+  }
 }
 
 export function getExpectedIds({

@@ -12,6 +12,7 @@ function buildCommonFields() {
     repairs: [],
     photos: [],
     deletions: [],
+    cursor: 1,
     epoch: INITIAL_EPOCH,
     serverTime: new Date().toISOString(),
   };
@@ -20,11 +21,16 @@ function buildCommonFields() {
 export function buildPullResponse(
   overrides: Partial<PullResponse> = {},
 ): PullResponse {
-  return { ...buildCommonFields(), cursor: 1, hasMore: false, ...overrides };
+  return { ...buildCommonFields(), hasMore: false, ...overrides };
 }
 
 export function buildPushResponse(
   overrides: Partial<PushResponse> = {},
 ): PushResponse {
-  return { ...buildCommonFields(), rejections: [], ...overrides };
+  return {
+    ...buildCommonFields(),
+    previousCursor: 1,
+    rejections: [],
+    ...overrides,
+  };
 }

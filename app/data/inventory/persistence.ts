@@ -65,7 +65,7 @@ export function loadInventory(
       localRecordSchema,
     );
     dispatch(inventoryLoaded(records));
-    // Full storage must not prevent start-up. A later pull also completes the deletions.
+    // Full storage must not prevent start-up. The next start-up tries again.
     await dispatch(completeInterruptedDeletions(scope)).catch(() => undefined);
     return { hasUnreadableRecords: unreadableCount > 0 };
   };

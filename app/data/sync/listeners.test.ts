@@ -1,6 +1,6 @@
 import { saveItem } from '@app/data/inventory';
 import { buildItem, buildUser } from '@test/factories/records';
-import { buildPushResponse } from '@test/factories/sync';
+import { buildPullResponse, buildPushResponse } from '@test/factories/sync';
 import { createFakeApi, respondWithError } from '@test/fakeApi';
 import { startSyncedStore } from '@test/store';
 import { waitForSync } from '@test/waitForState';
@@ -21,6 +21,39 @@ it('sends an edit in one request', async () => {
 
   expect(api.getRequests('put', '/sync')).toHaveLength(1);
   expect(api.getRequests('get', '/sync')).toHaveLength(pullCount);
+});
+
+it('does not pull after consecutive edits on this device', async () => {
+  const { api, store } = await startSyncedStore();
+  api.on('put', '/sync', () =>
+    buildPushResponse({ previousCursor: 1, cursor: 2 }),
+  );
+  await store.dispatch(saveItem({ item: buildItem() }));
+  await waitForSync(store);
+  api.on('put', '/sync', () =>
+    buildPushResponse({ previousCursor: 2, cursor: 3 }),
+  );
+
+  await store.dispatch(saveItem({ item: buildItem() }));
+  await waitForSync(store);
+
+  expect(api.getRequests('get', '/sync')).toHaveLength(1);
+});
+
+it('pulls after an edit when another device has made changes', async () => {
+  const otherItem = buildItem();
+  const { api, store } = await startSyncedStore();
+  api.on('put', '/sync', () =>
+    buildPushResponse({ previousCursor: 2, cursor: 3 }),
+  );
+  api.on('get', '/sync', () =>
+    buildPullResponse({ items: [otherItem], cursor: 3 }),
+  );
+
+  await store.dispatch(saveItem({ item: buildItem() }));
+  await waitForSync(store);
+
+  expect(store.getState().inventory.item[otherItem.id]).toEqual(otherItem);
 });
 
 it('pushes pending changes on reconnect', async () => {

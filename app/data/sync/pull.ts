@@ -7,6 +7,7 @@ import { mergeChangeSet } from './changeSets';
 import { updateCheckpoint } from './checkpoint';
 import { pushLocalChanges } from './push';
 import { trackServerState } from './serverState';
+import { pagePulled } from './slice';
 
 export function pullServerChanges(scope: UserScope): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
@@ -27,6 +28,7 @@ export function pullServerChanges(scope: UserScope): AppThunk<Promise<void>> {
         commitChanges(scope, state => mergeChangeSet(state, page)),
       );
       await dispatch(updateCheckpoint(scope, { cursor: page.cursor }));
+      dispatch(pagePulled(page));
       hasMore = page.hasMore;
     }
   };

@@ -11,6 +11,9 @@ import type { components } from '@app/generated/api';
 
 import { buildChangeSet, type ChangeSet, mergeChangeSet } from './changeSets';
 import { trackServerState } from './serverState';
+import { batchPushed } from './slice';
+
+type PushResponse = components['schemas']['PushResponse'];
 
 function selectNextBatch(state: RootState): LocalRecord[] {
   return selectLocalRecords(state)
@@ -35,7 +38,7 @@ function markFailed(record: LocalRecord, syncErrorCode: string): LocalRecord {
 function applyPushResponse(
   state: RootState,
   batch: LocalRecord[],
-  response: components['schemas']['PushResponse'],
+  response: PushResponse,
 ): RecordChanges {
   const pushedRecords = filterUnchangedRecords(state, batch);
   const errorCodes = new Map(
@@ -67,6 +70,31 @@ function findInvalidIds(error: unknown, body: ChangeSet): Set<string> {
   );
 }
 
+function failInvalidRecords(
+  scope: UserScope,
+  records: LocalRecord[],
+): AppThunk<Promise<void>> {
+  return commitChanges(scope, state => ({
+    saved: filterUnchangedRecords(state, records).map(record =>
+      markFailed(record, 'validation_failed'),
+    ),
+  }));
+}
+
+function commitPushResponse(
+  scope: UserScope,
+  batch: LocalRecord[],
+  response: PushResponse,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(trackServerState(scope, response));
+    await dispatch(
+      commitChanges(scope, state => applyPushResponse(state, batch, response)),
+    );
+    dispatch(batchPushed(response));
+  };
+}
+
 function pushBatch(
   scope: UserScope,
   batch: LocalRecord[],
@@ -75,24 +103,14 @@ function pushBatch(
     const body = buildChangeSet(batch);
     try {
       const response = await getResponseData(api.PUT('/sync', { body }));
-      await dispatch(trackServerState(scope, response));
-      await dispatch(
-        commitChanges(scope, state =>
-          applyPushResponse(state, batch, response),
-        ),
-      );
+      await dispatch(commitPushResponse(scope, batch, response));
     } catch (error) {
       const invalidIds = findInvalidIds(error, body);
       if (invalidIds.size === 0) {
         throw error;
       }
-      await dispatch(
-        commitChanges(scope, state => ({
-          saved: filterUnchangedRecords(state, batch)
-            .filter(record => invalidIds.has(record.id))
-            .map(record => markFailed(record, 'validation_failed')),
-        })),
-      );
+      const invalidRecords = batch.filter(({ id }) => invalidIds.has(id));
+      await dispatch(failInvalidRecords(scope, invalidRecords));
     }
   };
 }

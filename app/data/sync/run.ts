@@ -10,14 +10,14 @@ import {
   getFailureCode,
   selectCanSync,
   selectIsFirstSync,
-  selectIsPullOverdue,
+  selectNeedsPull,
   selectUnsyncedRecords,
 } from './selectors';
 import { requeueRecord } from './serverState';
 import { syncFinished, syncStarted } from './slice';
 import { uploadPendingPhotos } from './uploads';
 
-/** `push` skips the pull; `retry` also requeues what the server refused. */
+/** `push` pulls only when needed; `retry` also requeues what the server refused. */
 type SyncMode = 'push' | 'full' | 'retry';
 
 /** Never rejects. A failure is stored as the `errorCode` of the sync status. */
@@ -45,7 +45,7 @@ function syncRecords(
       await dispatch(pushLocalChanges(scope));
     } else {
       await dispatch(pushLocalChanges(scope));
-      if (mode !== 'push' || selectIsPullOverdue(getState())) {
+      if (mode !== 'push' || selectNeedsPull(getState())) {
         await dispatch(pullServerChanges(scope));
       }
     }

@@ -45,9 +45,13 @@ export function selectIsFirstSync({ sync }: RootState): boolean {
   return sync.checkpoint.epoch === null;
 }
 
-/** Whether nothing has been pulled yet or the last run failed. */
-export function selectIsPullOverdue({ sync }: RootState): boolean {
-  return sync.checkpoint.cursor === 0 || sync.errorCode !== null;
+/** Whether another device has written, nothing has been pulled yet, or the last run failed. */
+export function selectNeedsPull({ sync }: RootState): boolean {
+  return (
+    sync.hasRemoteChanges ||
+    sync.checkpoint.cursor === 0 ||
+    sync.errorCode !== null
+  );
 }
 
 export const selectUnsyncedRecords = createSelector(

@@ -13,6 +13,10 @@ export interface Checkpoint {
 
 interface SyncSliceState {
   checkpoint: Checkpoint;
+  /** The cursor in the last push or pull response. */
+  serverCursor: number;
+  /** Whether a push revealed changes by another device since the last pull. */
+  hasRemoteChanges: boolean;
   activeRunCount: number;
   /** Consecutive failed runs. */
   failureCount: number;
@@ -21,6 +25,8 @@ interface SyncSliceState {
 
 const initialState: SyncSliceState = {
   checkpoint: { cursor: 0, epoch: null, clockOffsetMs: 0, lastSyncedAt: null },
+  serverCursor: 0,
+  hasRemoteChanges: false,
   activeRunCount: 0,
   failureCount: 0,
   errorCode: null,
@@ -32,6 +38,19 @@ const syncSlice = createSlice({
   reducers: {
     checkpointChanged(state, action: PayloadAction<Checkpoint>) {
       state.checkpoint = action.payload;
+    },
+    batchPushed(
+      state,
+      action: PayloadAction<{ previousCursor: number; cursor: number }>,
+    ) {
+      if (action.payload.previousCursor !== state.serverCursor) {
+        state.hasRemoteChanges = true;
+      }
+      state.serverCursor = action.payload.cursor;
+    },
+    pagePulled(state, action: PayloadAction<{ cursor: number }>) {
+      state.hasRemoteChanges = false;
+      state.serverCursor = action.payload.cursor;
     },
     syncStarted(state) {
       state.activeRunCount += 1;
@@ -45,5 +64,10 @@ const syncSlice = createSlice({
 });
 
 export const syncReducer = syncSlice.reducer;
-export const { checkpointChanged, syncStarted, syncFinished } =
-  syncSlice.actions;
+export const {
+  checkpointChanged,
+  batchPushed,
+  pagePulled,
+  syncStarted,
+  syncFinished,
+} = syncSlice.actions;

@@ -42,14 +42,25 @@ function splitLabels(text: string): { labels: string[]; amountText: string } {
   };
 }
 
+function getCurrencySymbol(
+  currency: string,
+  currencyDisplay: 'symbol' | 'narrowSymbol',
+): string {
+  const format = createCurrencyFormat(currency, { currencyDisplay });
+  return splitLabels(format.format(0)).labels[0] ?? currency;
+}
+
 /** The code and symbols of `currency`: for USD, they are USD, US$ and $. */
 function getCurrencyLabels(currency: string): string[] {
-  return (['code', 'symbol', 'narrowSymbol'] as const).flatMap(
-    currencyDisplay => {
-      const format = createCurrencyFormat(currency, { currencyDisplay });
-      return splitLabels(format.format(0)).labels;
-    },
-  );
+  const symbol = getCurrencySymbol(currency, 'symbol');
+  // Hermes ignores `narrowSymbol` on some phones, where US$ must still give $.
+  const symbolWithoutCountry = symbol.replace(/^[A-Z]+/, '');
+  return [
+    currency,
+    symbol,
+    symbolWithoutCountry,
+    getCurrencySymbol(currency, 'narrowSymbol'),
+  ];
 }
 
 function parseAmount(amountText: string, currency: string): ParseMoneyResult {

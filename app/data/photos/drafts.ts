@@ -13,7 +13,13 @@ export type PickSource = 'camera' | 'library';
 
 /** Cancelling the picker gives `picked` with no photos. */
 export type PickResult =
-  { status: 'picked'; photos: PhotoFile[] } | { status: 'denied' };
+  | {
+      status: 'picked';
+      photos: PhotoFile[];
+      /** Whether the user selected more than `maxCount`. */
+      isTruncated: boolean;
+    }
+  | { status: 'denied' };
 
 function createDrafts(sources: FilePath[]): AppThunk<Promise<PhotoFile[]>> {
   return async (dispatch, _getState, { getUserScope, services }) => {
@@ -57,10 +63,13 @@ export function pickDraftPhotos(
     if (result.status === 'denied') {
       return { status: 'denied' };
     }
-    const paths = result.status === 'picked' ? result.paths : [];
+    if (result.status !== 'picked') {
+      return { status: 'picked', photos: [], isTruncated: false };
+    }
+    const { paths, isTruncated } = result;
     try {
       const photos = await dispatch(createDrafts(paths));
-      return { status: 'picked', photos };
+      return { status: 'picked', photos, isTruncated };
     } finally {
       await Promise.allSettled(paths.map(path => services.files.remove(path)));
     }

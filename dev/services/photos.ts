@@ -53,7 +53,8 @@ export function createFakePhotos(
         return { status: 'cancelled' };
       }
       const paths = await Promise.all(contents.map(writePickedFile));
-      return { status: 'picked', paths };
+      const isTruncated = queuedContents.length > 0;
+      return { status: 'picked', paths, isTruncated };
     },
     async resize({ source, destination, maxLongEdge }) {
       await files.copy(source, destination);

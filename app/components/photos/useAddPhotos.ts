@@ -6,7 +6,7 @@ import { type PickSource, usePhotoPicker } from '@app/data/photos';
 import type { PhotoFile } from '@app/domain/records';
 import { useActionSheet } from '@app/ui';
 
-/** Why the last attempt added no photo. */
+/** Why the last attempt did not add every selected photo. */
 export interface AddPhotosNotice {
   type: 'limit' | 'permission' | 'error';
   message: string;
@@ -14,7 +14,7 @@ export interface AddPhotosNotice {
 
 export interface AddPhotosOptions {
   remainingCount: number;
-  /** Explains the refusal when `remainingCount` is 0. */
+  /** Shown when a photo is rejected because it exceeds `remainingCount`. */
   limitMessage: string;
   /** May return a promise, whose rejection becomes the notice. */
   onAdd: (photos: PhotoFile[]) => unknown;
@@ -42,9 +42,12 @@ export function useAddPhotos({
   const isAtLimit = remainingCount <= 0;
   const isNoticeStale = notice?.type === 'limit' && !isAtLimit;
 
+  const showLimitNotice = () =>
+    setNotice({ type: 'limit', message: limitMessage });
+
   const runWithinLimit = (callback: () => void) => {
     if (isAtLimit) {
-      setNotice({ type: 'limit', message: limitMessage });
+      showLimitNotice();
     } else {
       setNotice(null);
       callback();
@@ -60,8 +63,13 @@ export function useAddPhotos({
           type: 'permission',
           message: t(`permissionDenied.${source}`),
         });
-      } else if (result.photos.length > 0) {
+        return;
+      }
+      if (result.photos.length > 0) {
         await onAdd(result.photos);
+      }
+      if (result.isTruncated) {
+        showLimitNotice();
       }
     } catch (error) {
       setNotice({ type: 'error', message: getErrorMessage(error) });

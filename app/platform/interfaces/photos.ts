@@ -4,7 +4,12 @@ export type PhotoSource = 'camera' | 'photoLibrary';
 
 /** The caller removes the picked files, which are in `cache/`. */
 export type PickPhotosResult =
-  | { status: 'picked'; paths: FilePath[] }
+  | {
+      status: 'picked';
+      paths: FilePath[];
+      /** Whether the user selected more files than the limit. */
+      isTruncated: boolean;
+    }
   | { status: 'cancelled' | 'denied' | 'unavailable' };
 
 export interface ImageSize {

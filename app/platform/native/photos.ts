@@ -51,7 +51,7 @@ export const photos: PhotoService = {
     }
     // Without the system photo picker, Android ignores selectionLimit.
     const paths = await Promise.all(uris.slice(0, limit).map(moveToCache));
-    return { status: 'picked', paths };
+    return { status: 'picked', paths, isTruncated: uris.length > limit };
   },
 
   async resize({ source, destination, maxLongEdge }) {

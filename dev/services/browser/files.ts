@@ -61,7 +61,11 @@ export function createBrowserPhotos(
       );
       return cachedFiles.length === 0
         ? { status: 'cancelled' }
-        : { status: 'picked', paths: cachedFiles.map(file => file.path) };
+        : {
+            status: 'picked',
+            paths: cachedFiles.map(file => file.path),
+            isTruncated: chosenFiles.length > limit,
+          };
     },
     resize: request => resizeImage(store, request),
   };

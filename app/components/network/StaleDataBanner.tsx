@@ -8,7 +8,7 @@ import { ErrorBanner } from '@app/ui';
 import { formatAge } from './formatAge';
 import { OfflineBanner } from './OfflineBanner';
 
-/** Shows the age of the displayed data while query is offline or has failed. */
+/** Shows the age of the displayed data while `query` is offline or has failed. */
 export function StaleDataBanner({ query }: { query: QueryObserverBaseResult }) {
   const { t } = useTranslation('common', { keyPrefix: 'query' });
   const isOnline = useIsOnline();

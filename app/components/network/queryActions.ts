@@ -11,7 +11,7 @@ export function loadNextPage(query: InfiniteQueryObserverBaseResult): void {
   }
 }
 
-/** For pull-to-refresh. Offline, refetch would stay pending until the device reconnects. */
+/** For pull-to-refresh. Offline, `refetch` would stay pending until the device reconnects. */
 export async function refetchIfOnline(
   query: QueryObserverBaseResult,
 ): Promise<void> {

@@ -4,7 +4,7 @@ import type { Action } from '@app/ui';
 
 const t = i18n.getFixedT(null, 'businesses');
 
-/** One action for each restriction of filter that can still be relaxed. */
+/** One action for each restriction of `filter` that can still be relaxed. */
 export function getWideningActions(
   filter: SearchFilter,
   onChange: (changes: Partial<SearchFilter>) => void,

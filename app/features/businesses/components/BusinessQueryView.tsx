@@ -15,7 +15,7 @@ interface BusinessQueryViewProps {
   children: (business: Business) => ReactNode;
 }
 
-/** Renders children with the loaded business, or the reason why there is none. */
+/** Renders `children` with the loaded business, or the reason why there is none. */
 export function BusinessQueryView({ query, children }: BusinessQueryViewProps) {
   const { t } = useTranslation('businesses', { keyPrefix: 'profile' });
   const navigation = useNavigation();

@@ -15,7 +15,7 @@ interface ResultsMapProps extends Omit<MapViewProps, 'pins' | 'style'> {
 // Each pin is a native view, so the map shows only the nearest of a long list.
 const MAX_PIN_COUNT = 50;
 
-/** Renders a placeholder of the same size until origin is known. */
+/** Renders a placeholder of the same size until `origin` is known. */
 export function ResultsMap({
   businesses,
   category,

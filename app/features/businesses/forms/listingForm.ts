@@ -13,7 +13,7 @@ import { postcodeSchema } from './postcodeForm';
 
 const t = i18n.getFixedT(null, 'businesses', 'listingForm');
 
-// The server alone validates phone, website and postcode: see getFieldErrors.
+// The server alone validates phone, website and postcode: see `getFieldErrors`.
 export const listingFormSchema = z.object({
   name: createTextSchema(t('name'), MAX_LINE_LENGTH).min(1, t('nameRequired')),
   description: createTextSchema(t('description'), MAX_TEXT_LENGTH),
@@ -62,7 +62,7 @@ export function getListingChanges(
   return Object.fromEntries(changedEntries);
 }
 
-/** The fields that the server refused. Empty when error concerns no field. */
+/** The fields that the server refused. Empty when `error` concerns no field. */
 export function getFieldErrors(error: unknown): FieldError[] {
   if (!(error instanceof ApiError)) {
     return [];

@@ -33,7 +33,7 @@ export function getSearchOptionsFormValues({
     : { filter, postcode: '', deviceOrigin: origin };
 }
 
-/** A typed postcode overrides deviceOrigin. */
+/** A typed postcode overrides `deviceOrigin`. */
 export function getActiveDeviceOrigin({
   postcode,
   deviceOrigin,

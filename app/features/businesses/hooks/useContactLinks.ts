@@ -15,7 +15,7 @@ export interface ContactLink {
   action: Action;
 }
 
-/** The phone number and website that business has, in that order. */
+/** The phone number and website that `business` has, in that order. */
 export function useContactLinks(business: Business): ContactLink[] {
   const { t } = useTranslation('businesses', { keyPrefix: 'profile' });
   const openLink = useOpenLink();

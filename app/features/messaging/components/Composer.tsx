@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     maxHeight: 132,
     paddingHorizontal: spacing.lg,
-    // iOS ignores paddingVertical on a multiline input.
+    // iOS ignores `paddingVertical` on a multiline input.
     paddingTop: 11,
     paddingBottom: 11,
     borderRadius: sizes.touchTarget / 2,

@@ -6,7 +6,7 @@ import { SwitchField, TextField } from '@app/ui';
 
 import type { SharingFormValues } from '../forms/sharingForm';
 
-/** Needs a FormProvider whose values include SharingFormValues. */
+/** Needs a `FormProvider` whose values include `SharingFormValues`. */
 export function ContactFields() {
   const { t } = useTranslation('messaging', { keyPrefix: 'sharing' });
   const { control } = useFormContext<SharingFormValues>();

@@ -6,7 +6,7 @@ import { formatDate } from '@app/domain/dates';
 import type { ItemSnapshot } from '@app/domain/threads';
 import { ValueRow } from '@app/ui';
 
-/** The non-empty fields of snapshot that SnapshotSummary does not show to this role. */
+/** The non-empty fields of `snapshot` that `SnapshotSummary` does not show to this role. */
 export function SnapshotRows({ snapshot }: { snapshot: ItemSnapshot }) {
   const { t } = useTranslation(['messaging', 'items']);
   const isOwner = useRole() === 'owner';

@@ -10,7 +10,7 @@ import { useThreadActions } from '../hooks/useThreadActions';
 import { Composer } from './Composer';
 import { ThreadNotice } from './ThreadNotice';
 
-/** The composer, or the reason why thread accepts no messages. */
+/** The composer, or the reason why `thread` accepts no messages. */
 export function ThreadFooter({ thread }: { thread: Thread }) {
   const { t } = useTranslation('messaging', { keyPrefix: 'thread.access' });
   const { colors } = useTheme();

@@ -8,7 +8,7 @@ import { useThreadActions } from '../hooks/useThreadActions';
 
 interface ThreadMenuButtonProps {
   thread: Thread;
-  /** Leaves out the actions that need the thread to exist on the server. */
+  /** Omits the actions that need the thread to exist on the server. */
   isPending: boolean;
 }
 

@@ -5,7 +5,7 @@ import type { Category } from '@app/domain/categories';
 import type { InventoryEntry } from '@app/domain/inventoryList';
 import type { RequestItem } from '@app/domain/threads';
 
-/** The most urgent entry that business repairs, preferring searchedCategory. */
+/** The most urgent entry that `business` repairs, preferring `searchedCategory`. */
 function findDefaultEntry(
   entries: readonly InventoryEntry[],
   business: Business,
@@ -21,7 +21,7 @@ function findDefaultEntry(
 }
 
 /**
- * The item with itemId, or a default without one. If sourceItem, the item of a
+ * The item with `itemId`, or a default without one. If `sourceItem`, the item of a
  * reused request, has been deleted, its snapshot is sent again.
  */
 export function useRequestItem(

@@ -22,7 +22,7 @@ interface RequestSender {
 export function useSendRequest(business: Business): RequestSender {
   const dispatch = useAppDispatch();
   const user = useUser();
-  // The ids last as long as the form, so a second submit repeats the first.
+  // The ids last as long as the form, so a second submit is idempotent.
   const [threadId] = useState(() => generateUuid());
   const [messageId] = useState(() => generateUuid());
 

@@ -22,8 +22,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
   });
 
   return thread ? (
-    // A notification can replace threadId on the mounted screen.
-    <Conversation key={thread.id} thread={thread} />
+    <Conversation thread={thread} />
   ) : (
     <QueryPlaceholder query={query} loadingContent={<PlaceholderBubbles />} />
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { selectInventoryRecords } from '@app/data/inventory/selectors';
 import { buildItem } from '@test/factories/records';
@@ -26,6 +26,21 @@ it('wipes nothing when the device is offline', async () => {
 
   await screen.findByText(/can’t reach Fixfolio/);
   expect(selectInventoryRecords(store.getState())).toHaveLength(1);
+});
+
+it('disables the row while the confirmation is open', async () => {
+  const { services } = await renderScreen(DeleteAccountScreen);
+  let answerAlert;
+  services.alerts.confirm = () =>
+    new Promise(resolve => {
+      answerAlert = resolve;
+    });
+
+  await pressButton('Delete my account');
+
+  expect(await screen.findByRole('button', { busy: true })).toBeDisabled();
+  // A pending mutation keeps a timer running, which stops Jest from exiting.
+  await act(async () => answerAlert(false));
 });
 
 it('offers an export first', async () => {

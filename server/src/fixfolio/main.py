@@ -1,3 +1,4 @@
+import gc
 import json
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -43,6 +44,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     configure_logging()
     app = _build_api()
     app.state.settings = settings or Settings()
+    # Each full garbage collection would otherwise pause requests to scan every imported module.
+    gc.freeze()
     return app
 
 

@@ -1,12 +1,11 @@
-"""Reads and writes that are the same for every record type."""
+"""The record types, and the query that reads any of them."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, func, literal, select
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -15,8 +14,6 @@ from fixfolio.inventory.models import (
     Photo,
     RecordModel,
     Repair,
-    RevisionedModel,
-    SyncState,
     Warranty,
 )
 from fixfolio.inventory.schemas import (
@@ -83,31 +80,3 @@ async def load_records(
     return [
         collection.schema.model_validate(dict(zip(field_names, row, strict=True))) for row in rows
     ]
-
-
-async def upsert_records(
-    db: AsyncSession, model: type[RecordModel], state: SyncState, records: Collection[SyncRecord]
-) -> None:
-    statement = build_bulk_insert(model, state, [vars(record) for record in records])
-    await db.execute(
-        statement.on_conflict_do_update(
-            index_elements=[model.id, model.owner_id],
-            set_={column.name: column for column in statement.excluded if not column.primary_key},
-        )
-    )
-
-
-def build_bulk_insert(
-    model: type[RevisionedModel], state: SyncState, rows: Sequence[Mapping[str, object]]
-) -> Insert:
-    """Build one statement that inserts `rows` under the owner's next revisions."""
-    owned_rows = [
-        {**row, "owner_id": state.owner_id, "revision": revision}
-        for row, revision in zip(rows, state.allocate_revisions(len(rows)), strict=True)
-    ]
-    # An array per column is faster than executemany, which runs the statement once per row.
-    columns = model.__table__.columns
-    arrays = [
-        literal([row[column.name] for row in owned_rows], ARRAY(column.type)) for column in columns
-    ]
-    return insert(model).from_select(columns.keys(), select(*map(func.unnest, arrays)))

@@ -4,8 +4,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fixfolio.inventory.collections import COLLECTIONS, build_bulk_insert, match_keys
-from fixfolio.inventory.models import Photo, Repair, SyncState, Tombstone, Warranty
+from fixfolio.inventory.bulk_writes import insert_tombstones
+from fixfolio.inventory.collections import COLLECTIONS, match_keys
+from fixfolio.inventory.models import Photo, Repair, SyncState, Warranty
 from fixfolio.inventory.schemas import RecordKey, RecordType
 
 
@@ -28,8 +29,7 @@ async def delete_records(
     state.record_count -= len(removed_keys)
 
     # A key that was never stored gets a tombstone too: its first push may still be in flight.
-    tombstones = [key._asdict() for key in sorted(removed_keys.union(keys))]
-    await db.execute(build_bulk_insert(Tombstone, state, tombstones).on_conflict_do_nothing())
+    await insert_tombstones(db, state, sorted(removed_keys.union(keys)))
     return removed_keys.difference(keys)
 
 

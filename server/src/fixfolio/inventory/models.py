@@ -46,10 +46,6 @@ class SyncState(Base):
     revision: Mapped[int] = mapped_column(BigInteger, server_default="0")
     record_count: Mapped[int] = mapped_column(server_default="0")
 
-    def allocate_revisions(self, count: int) -> range:
-        self.revision += count
-        return range(self.revision - count + 1, self.revision + 1)
-
 
 class RevisionedModel(Base):
     """A row that clients pull. Its `revision` is unique among all of the owner's rows."""

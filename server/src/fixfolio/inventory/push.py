@@ -4,8 +4,9 @@ from uuid import UUID
 from sqlalchemy import DateTime, cast, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fixfolio.inventory.bulk_writes import upsert_records
 from fixfolio.inventory.clock import get_server_time
-from fixfolio.inventory.collections import COLLECTIONS, load_records, match_keys, upsert_records
+from fixfolio.inventory.collections import COLLECTIONS, load_records, match_keys
 from fixfolio.inventory.deletions import delete_records
 from fixfolio.inventory.merge import MergePlan, StoredVersions, plan_merge
 from fixfolio.inventory.models import SyncState, Tombstone

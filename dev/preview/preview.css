@@ -84,3 +84,12 @@ div:has(> input[role='switch']) {
     opacity: 0.4;
   }
 }
+
+/*
+ * A covered screen keeps its layout on a phone. With `display: none`, a list would measure its
+ * rows as 0 points high and render all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

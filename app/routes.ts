@@ -21,7 +21,8 @@ export type StackParamList = {
   Inventory: undefined;
   ItemDetail: { itemId: string };
   /** `newItemId` lets the caller find the item that the form creates. */
-  ItemForm: { itemId?: string; newItemId?: string } | undefined;
+  ItemForm:
+    { itemId?: string; newItemId?: string; category?: Category } | undefined;
   WarrantyForm: { itemId: string; warrantyId?: string };
   RepairForm: {
     itemId: string;
@@ -42,7 +43,11 @@ export type StackParamList = {
   ListingForm: undefined;
 
   ComposeRequest: RequestContext & { businessId: string };
-  ItemPicker: { businessId: string; selectedItemId?: string };
+  ItemPicker: {
+    businessId: string;
+    selectedItemId?: string;
+    newItemCategory?: Category;
+  };
   Messages: undefined;
   Thread: { threadId: string };
   ThreadSharing: { threadId: string };

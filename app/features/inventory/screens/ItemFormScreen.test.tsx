@@ -42,6 +42,12 @@ describe('fields', () => {
     ]);
   });
 
+  it('starts a new item in the requested category', async () => {
+    await renderScreen(ItemFormScreen, { params: { category: 'bike' } });
+
+    expect(screen.getByRole('radio', { name: 'Bikes' })).toBeChecked();
+  });
+
   it('warns about a purchase date in the future', async () => {
     await renderScreen(ItemFormScreen);
     await pressButton('Add date: Purchase date');

@@ -22,7 +22,7 @@ import { useRecordForm } from '../hooks/useRecordForm';
 import { useRecordId } from '../hooks/useRecordId';
 
 export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
-  const { itemId, newItemId } = route.params ?? {};
+  const { itemId, newItemId, category } = route.params ?? {};
   const { t } = useTranslation('inventory');
   const { locale } = usePlatformServices();
   const dispatch = useAppDispatch();
@@ -34,7 +34,10 @@ export function ItemFormScreen({ route }: ScreenProps<'ItemForm'>) {
   );
   const form = useRecordForm({
     schema: itemFormSchema,
-    defaultValues: getItemFormValues({ currency: locale.getCurrency() }, []),
+    defaultValues: getItemFormValues(
+      { category, currency: locale.getCurrency() },
+      [],
+    ),
     values: item && getItemFormValues(item, initialPhotos),
   });
   const { control } = form;

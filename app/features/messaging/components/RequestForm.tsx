@@ -65,7 +65,7 @@ export function RequestForm({
         fieldNames={['itemId']}
         title={t('compose.recipient', { name: business.name })}
       >
-        <RequestItemRow businessId={business.id} item={item} />
+        <RequestItemRow business={business} item={item} />
       </FormCard>
       <FormCard control={control} fieldNames={['issue', 'notes']}>
         <TextField

@@ -6,33 +6,37 @@ import { CATEGORY_ICONS } from '@app/components/categories';
 import { formatBrandAndModel } from '@app/components/items';
 import { WarrantyBadge } from '@app/components/warranties';
 import { useInventoryList } from '@app/data/inventory';
+import type { Business } from '@app/domain/businesses';
 import { formatDate } from '@app/domain/dates';
 import type { RequestItem } from '@app/domain/threads';
 import type { ScreenProps } from '@app/routes';
 import { IconTile, Row, Text } from '@app/ui';
 
 interface RequestItemRowProps {
-  businessId: string;
+  business: Business;
   item: RequestItem | null;
 }
 
 /** Shows the item details that the request sends, and opens the item picker. */
-export function RequestItemRow({ businessId, item }: RequestItemRowProps) {
+export function RequestItemRow({ business, item }: RequestItemRowProps) {
   const { t } = useTranslation('messaging', { keyPrefix: 'compose' });
   const navigation =
     useNavigation<ScreenProps<'ComposeRequest'>['navigation']>();
   const hasItems = useInventoryList().counts.total > 0;
+  const newItemCategory =
+    business.categories.length === 1 ? business.categories[0] : undefined;
 
   const handleChoose = () =>
     navigation.navigate('ItemPicker', {
-      businessId,
+      businessId: business.id,
+      newItemCategory,
       selectedItemId: item?.id,
     });
 
   const handleAdd = () => {
     const newItemId = generateUuid();
     navigation.setParams({ itemId: newItemId });
-    navigation.navigate('ItemForm', { newItemId });
+    navigation.navigate('ItemForm', { newItemId, category: newItemCategory });
   };
 
   if (!item) {

@@ -159,3 +159,14 @@ describe('sharing', () => {
     expect(await screen.findByText(/Enter a valid phone number/)).toBeVisible();
   });
 });
+
+it('adds an item in the only category of the business', async () => {
+  const { navigation } = await renderCompose({ items: [] });
+
+  await pressButton(/Add your item/);
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ItemForm',
+    params: { category: 'computer' },
+  });
+});

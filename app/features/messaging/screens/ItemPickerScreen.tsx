@@ -22,7 +22,7 @@ export function ItemPickerScreen({
   route,
 }: ScreenProps<'ItemPicker'>) {
   const { t } = useTranslation('messaging');
-  const { businessId, selectedItemId } = route.params;
+  const { businessId, selectedItemId, newItemCategory } = route.params;
   const [query, setQuery] = useState('');
   const { entries } = useInventoryList({ query });
   const [newItemId] = useState(() => generateUuid());
@@ -65,7 +65,12 @@ export function ItemPickerScreen({
             <ButtonRow
               icon="plus"
               label={t('itemPicker.add')}
-              onPress={() => navigation.navigate('ItemForm', { newItemId })}
+              onPress={() =>
+                navigation.navigate('ItemForm', {
+                  newItemId,
+                  category: newItemCategory,
+                })
+              }
             />
           </Card>
         </>

@@ -115,10 +115,6 @@ module.exports = [
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
-  {
-    files: ['jest.setup.js'],
-    languageOptions: { globals: { jest: 'readonly' } },
-  },
   ...LAYERS.map(layer =>
     restrictImports([`app/${layer}/**/*.{ts,tsx}`, `app/${layer}.{ts,tsx}`], {
       paths: [DEVICE_API_PATH],

@@ -2,7 +2,7 @@ import '@shopify/flash-list/jestSetup';
 import '@testing-library/react-native/dont-cleanup-after-each';
 import '@app/i18n';
 
-import { afterEach } from '@jest/globals';
+import { afterEach, jest } from '@jest/globals';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 
 jest.mock('react-native-keyboard-controller', () =>

@@ -8,7 +8,7 @@ const EMAILS_BY_LOGIN: Record<string, string> = {
   business: 'business@example.com',
 };
 
-export interface ServerUrls {
+interface ServerUrls {
   apiUrl: string;
   mailUrl: string;
 }

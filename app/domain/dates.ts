@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 /** A `YYYY-MM-DD` string. It has no time zone and compares as a string. */
 export type CalendarDate = string;
 
-export interface TimeSpan {
+interface TimeSpan {
   unit: 'day' | 'month' | 'year';
   count: number;
 }

@@ -8,7 +8,7 @@ import {
 } from './records';
 import { getItemCover } from './warranties';
 
-export type FixReason =
+type FixReason =
   | 'cover_ends_soon'
   | 'still_covered'
   | 'last_repair_not_fixed'

@@ -3,7 +3,7 @@ import { MAX_MONEY_INTEGER_DIGITS } from './limits';
 /** A decimal string with at most 4 fraction digits, such as `1299.50`. */
 export type Money = string;
 
-export type ParseMoneyResult =
+type ParseMoneyResult =
   | { amount: Money }
   | { error: 'invalid' | 'ambiguous' | 'too_large' | 'wrong_currency' };
 

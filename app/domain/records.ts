@@ -13,7 +13,7 @@ export type Photo = Schemas['PhotoRecord-Output'];
 export type Deletion = Schemas['Deletion'];
 export type RecordType = Schemas['RecordType'];
 export type FixPriority = Item['fixPriority'];
-export type RepairOutcome = Repair['outcome'];
+type RepairOutcome = Repair['outcome'];
 export type PhotoKind = Photo['kind'];
 
 export const REPAIR_OUTCOMES = [

@@ -15,8 +15,7 @@ export type Role = Message['senderRole'];
 /** The item of a request as the business saw it. The item may since have been deleted. */
 export type RequestItem = ItemSnapshot & { id: string };
 
-export type ThreadAccess =
-  'open' | 'closed' | 'blockedBySelf' | 'blockedByOther';
+type ThreadAccess = 'open' | 'closed' | 'blockedBySelf' | 'blockedByOther';
 
 const REPLY_TIMEOUT_DAYS = 2;
 

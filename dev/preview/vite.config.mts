@@ -2,7 +2,8 @@ import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin, type ProxyOptions } from 'vite';
 
-const API_URL = process.env.PREVIEW_API_URL ?? 'http://127.0.0.1:8000';
+const API_HOST = process.env.API_HOST ?? '127.0.0.1';
+const API_URL = process.env.PREVIEW_API_URL ?? `http://${API_HOST}:8000`;
 const MAIL_URL = process.env.PREVIEW_MAIL_URL ?? 'http://127.0.0.1:1080';
 
 // Libraries ship their browser builds as `.web.js` files.

@@ -7,7 +7,7 @@ import {
 import type { LocalRecord } from '@app/domain/records';
 
 /** A table per record type, keyed by id. */
-export type InventoryState = {
+type InventoryState = {
   [Row in LocalRecord as Row['type']]: Record<string, Row>;
 };
 

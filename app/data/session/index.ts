@@ -11,4 +11,4 @@ export {
   signOut,
   verifySignInCode,
 } from './lifecycle';
-export { persistSession, type Session } from './persistence';
+export { persistSession } from './persistence';

@@ -1,3 +1,3 @@
 export { useSyncFailures, useSyncStatus } from './hooks';
 export { retrySync, syncNow } from './run';
-export type { SyncFailure, SyncStatus } from './selectors';
+export type { SyncFailure } from './selectors';

@@ -57,7 +57,7 @@ async def _terminate_backends(database_name):
 
 
 async def _execute_on_server(statement):
-    connection = await asyncpg.connect(SERVER_URL)
+    connection = await asyncpg.connect(SERVER_URL, database="postgres")
     try:
         return await connection.fetch(statement)
     finally:

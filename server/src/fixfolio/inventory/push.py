@@ -1,16 +1,15 @@
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import DateTime, cast, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.inventory.bulk_writes import upsert_records
 from fixfolio.inventory.clock import get_server_time
 from fixfolio.inventory.collections import COLLECTIONS, load_records, match_keys
 from fixfolio.inventory.deletions import delete_records
-from fixfolio.inventory.merge import MergePlan, StoredVersions, plan_merge
-from fixfolio.inventory.models import SyncState, Tombstone
-from fixfolio.inventory.schemas import PushRequest, PushResponse, RecordKey, RecordType, SyncRecord
+from fixfolio.inventory.merge import MergePlan, plan_merge
+from fixfolio.inventory.models import SyncState
+from fixfolio.inventory.schemas import PushRequest, PushResponse, RecordKey, SyncRecord
+from fixfolio.inventory.stored_versions import load_stored_versions
 from fixfolio.inventory.sync_state import lock_sync_state
 
 MAX_ACCOUNT_RECORD_COUNT = 100_000
@@ -25,7 +24,7 @@ async def apply_changes(db: AsyncSession, owner_id: UUID, changes: PushRequest) 
     requested_keys = {RecordKey(deletion.type, deletion.id) for deletion in changes.deletions}
     cascaded_keys = await delete_records(db, state, requested_keys)
 
-    stored = await _load_stored_versions(db, owner_id, changes.records)
+    stored = await load_stored_versions(db, owner_id, changes.records)
     free_capacity = MAX_ACCOUNT_RECORD_COUNT - state.record_count
     plan = plan_merge(changes.records, stored, free_capacity=free_capacity, now=now)
     await _write_records(db, state, plan)
@@ -41,30 +40,6 @@ async def apply_changes(db: AsyncSession, owner_id: UUID, changes: PushRequest) 
             "server_time": now,
             "epoch": state.epoch,
         }
-    )
-
-
-async def _load_stored_versions(
-    db: AsyncSession, owner_id: UUID, records: Sequence[SyncRecord]
-) -> StoredVersions:
-    keys = [key for record in records for key in (record.key, *record.parent_keys)]
-    # One statement reads both kinds of row: a tombstone is the one without an update time.
-    tombstones = select(Tombstone.type, Tombstone.id, cast(None, DateTime(timezone=True))).where(
-        Tombstone.owner_id == owner_id,
-        or_(*(match_keys(Tombstone.id, record_type, keys) for record_type in RecordType)),
-    )
-    live_records = [
-        select(literal(record_type.value), collection.model.id, collection.model.updated_at).where(
-            collection.model.owner_id == owner_id,
-            match_keys(collection.model.id, record_type, keys),
-        )
-        for record_type, collection in COLLECTIONS.items()
-    ]
-    rows = await db.execute(tombstones.union_all(*live_records))
-    versions = {RecordKey(record_type, record_id): time for record_type, record_id, time in rows}
-    return StoredVersions(
-        update_times={key: time for key, time in versions.items() if time},
-        deleted_keys={key for key, time in versions.items() if not time},
     )
 
 

@@ -49,6 +49,10 @@ function checkSources(bundlePath: string): void {
 }
 
 function compileBundle(bundlePath: string): void {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(`Skipped hermesc: it has no build for linux ${process.arch}`);
+    return;
+  }
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(
     HERMESC_PATH,

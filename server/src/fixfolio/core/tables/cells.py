@@ -18,7 +18,7 @@ _UNSAFE_TEXT = re.compile(
 _STRING_FORMULA = re.compile(r'="([^"]*)"')
 # A number format names its currency in a tag such as [$CHF-807], or else as literal text.
 _CURRENCY_TAG = re.compile(r"\[\$([^\]-]*)")
-_CURRENCY_LITERAL = re.compile(r'([£€$¥₹]|[A-Z]{3}(?= ?"))')
+_CURRENCY_LITERAL = re.compile(r'([£€$¥₹₩₽₺]|kr|zł|Kč|Ft|[A-Z]{3}(?= ?"))')
 
 
 class NumericCell(str):

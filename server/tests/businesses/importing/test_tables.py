@@ -112,3 +112,13 @@ async def test_dry_run_reports_the_outcome_of_a_real_run(import_file):
     real_run = await import_file(f"{HEADER}\n{ROW}\n{ROW}")
 
     assert dry_run.output == f"{real_run.output}Dry run: nothing was saved.\n"
+
+
+async def test_import_keeps_the_second_address_line(import_file, load_businesses):
+    await import_file(
+        "Name,Category,Lat,Lng,Address line 1,Address line 2,Town\n"
+        "Spokes,bike,53.8,-1.55,Unit 4,Mill Hill,Leeds"
+    )
+
+    [business] = await load_businesses()
+    assert business.address == "Unit 4, Mill Hill, Leeds"

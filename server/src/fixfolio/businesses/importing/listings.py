@@ -130,7 +130,12 @@ def _parse_is_independent(tags: Mapping[str, str], brand_names: Collection[str])
 def _format_address(tags: Mapping[str, str]) -> str:
     street = f"{tags.get('addr:housenumber', '')} {tags.get('addr:street', '')}"
     town = _get_first_tag(tags, "addr:city", "addr:town", "addr:village")
-    parts = [tags.get("addr:housename", ""), *street.splitlines(), town]
+    parts = [
+        tags.get("addr:housename", ""),
+        *street.splitlines(),
+        tags.get("addr:suburb", ""),
+        town,
+    ]
     return ", ".join(filter(None, map(collapse_whitespace, parts)))
 
 

@@ -22,7 +22,7 @@ export async function fillField(
   await page.getByRole('textbox', { name, exact: true }).fill(value);
 }
 
-/** Presses the button that opens the photo or document picker, and picks `files`. */
+/** Presses the button that opens the document picker, and picks `files`. */
 export async function pickFiles(
   page: Page,
   buttonName: string | RegExp,

@@ -8,6 +8,7 @@ from pydantic import MISSING, AfterValidator, BeforeValidator, Field
 from fixfolio.accounts.models import Role
 from fixfolio.core.phone_numbers import PhoneNumber
 from fixfolio.core.schemas import ApiModel, ShortText
+from fixfolio.core.text import collapse_whitespace
 
 
 def normalize_email_address(text: str) -> str:
@@ -17,10 +18,6 @@ def normalize_email_address(text: str) -> str:
     # test_environment skips the DNS lookup and admits the reserved .test domain.
     address = validate_email(text.strip(), allow_smtputf8=False, test_environment=True)
     return f"{address.local_part}@{address.ascii_domain}".lower()
-
-
-def collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
 
 
 def convert_blank_to_none(value: object) -> object:

@@ -10,6 +10,7 @@ from pydantic import AnyUrl
 
 from fixfolio.core.errors import ApiError
 from fixfolio.core.settings import Settings
+from fixfolio.core.text import collapse_whitespace
 
 SMTP_TIMEOUT_SECONDS = 10
 
@@ -57,7 +58,7 @@ async def send_mail(
 
 def _sanitize_header_value(text: str) -> str:
     # EmailMessage decodes RFC 2047 words (`=?...?=`), which can hide a line break in user text.
-    return " ".join(text.split()).replace("=?", "= ?")
+    return collapse_whitespace(text).replace("=?", "= ?")
 
 
 async def _deliver_message(message: EmailMessage, smtp_url: AnyUrl) -> None:

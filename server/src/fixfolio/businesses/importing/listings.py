@@ -6,7 +6,6 @@ from collections.abc import Callable, Collection, Mapping
 from pydantic import BaseModel, ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fixfolio.accounts.schemas import collapse_whitespace
 from fixfolio.businesses.geometry import Position
 from fixfolio.businesses.importing.category_tags import list_unknown_categories, parse_categories
 from fixfolio.businesses.importing.opening_hours import format_opening_hours
@@ -18,6 +17,7 @@ from fixfolio.businesses.websites import normalize_website
 from fixfolio.core.phone_numbers import normalize_phone_number
 from fixfolio.core.schemas import LongText, ShortText
 from fixfolio.core.tables import normalize_label
+from fixfolio.core.text import collapse_whitespace
 
 UK_SOUTH_WEST = Position(49, -11)
 UK_NORTH_EAST = Position(61, 2.4)

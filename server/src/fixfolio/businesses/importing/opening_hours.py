@@ -2,6 +2,8 @@
 
 import re
 
+from fixfolio.core.text import collapse_whitespace
+
 DAY_NAMES = {
     "Mo": "Mon",
     "Tu": "Tue",
@@ -25,7 +27,7 @@ _RULE_SEPARATOR = re.compile(rf"[;\n]|(?:(?<=:\d\d)|(?<=off)), ?(?={_DAY}\b)")
 
 def format_opening_hours(text: str) -> str:
     """Return one line per rule. A rule in any other syntax is kept as written."""
-    rules = (" ".join(rule.split()) for rule in _RULE_SEPARATOR.split(text))
+    rules = (collapse_whitespace(rule) for rule in _RULE_SEPARATOR.split(text))
     return "\n".join(_format_rule(rule) for rule in rules if rule)
 
 

@@ -96,13 +96,20 @@ export const operationArbitrary: fc.Arbitrary<Operation> = fc.record({
   text: fc.string({ unit: 'grapheme' }),
 });
 
+/** A child can arrive one page before its item, and no screen shows it until then. */
+function getReachableRecords(device: Device): InventoryRecord[] {
+  const records = device.getRecords();
+  const ids = new Set(records.map(({ id }) => id));
+  return records.filter(record => ids.has(getItemId(record)));
+}
+
 /** On a device without records, every operation adds an item. */
 export async function runOperation(
   device: Device,
   history: History,
   { name, targetIndex, text }: Operation,
 ) {
-  const records = device.getRecords();
+  const records = getReachableRecords(device);
   const target = records[targetIndex % records.length];
   const context = { device, history, text };
   if (!target) {

@@ -14,14 +14,15 @@ PULL_PAGE_SIZE = 1000
 
 async def load_changes(db: AsyncSession, owner_id: UUID, cursor: int) -> PullResponse:
     """Return one page of the records and tombstones whose revision is above `cursor`."""
-    # Every revision up to state.revision is committed. A row that changes during this pull
-    # moves above it and reaches the next pull, so no lock or snapshot is needed.
+    # Every revision up to state.revision is committed, so no lock or snapshot is needed.
     state = await get_sync_state(db, owner_id)
     last_revision = state.revision
     changes: dict[str, object] = {}
     if cursor < state.revision:
         last_revision = await _get_page_end(db, state, cursor)
         changes = await _load_revision_range(db, owner_id, cursor + 1, last_revision)
+        # A row that changed meanwhile has moved above last_revision, which has_more must report.
+        await db.refresh(state, ["revision"])
 
     return PullResponse.model_validate(
         {

@@ -4,14 +4,10 @@ import createClient from 'openapi-fetch';
 
 import type { Item } from '@app/domain/records';
 import type { paths } from '@app/generated/api';
-import { readMailedCode, signInWithMailedCode } from '@dev/testLogins';
+import { signInWithMailedCode } from '@dev/testLogins';
 
 export function createEmailAddress(): string {
   return `sam.${randomUUID().slice(0, 8)}@example.com`;
-}
-
-export function readCode(email: string): Promise<string> {
-  return readMailedCode(process.env.PREVIEW_MAIL_URL, email);
 }
 
 /** Signs in without a browser. The returned client throws on an error status. */

@@ -1,6 +1,6 @@
 import { expect, type FileChooser, type Page } from '@playwright/test';
 
-import { readCode } from './accounts';
+import { receiveMailedCode } from '@dev/testLogins';
 
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
@@ -48,9 +48,13 @@ export async function answerAlert(page: Page, name: string): Promise<void> {
 
 export async function signIn(page: Page, email: string): Promise<void> {
   await fillField(page, 'E-mail address', email);
-  await pressButton(page, 'E-mail me a code');
+  const code = await receiveMailedCode(
+    process.env.PREVIEW_MAIL_URL,
+    email,
+    () => pressButton(page, 'E-mail me a code'),
+  );
   await page.getByText('Check your e-mail').waitFor();
-  await fillField(page, 'Code', await readCode(email));
+  await fillField(page, 'Code', code);
 }
 
 /** The action sheet ignores a press while it slides in, so the press repeats until it closes. */

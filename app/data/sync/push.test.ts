@@ -81,6 +81,26 @@ it('removes a record whose push the server answers with a deletion', async () =>
   expect(store.getState().inventory.item).toEqual({});
 });
 
+it('repeats the push of a deleted record whose removal was interrupted', async () => {
+  const { api, services, store, restart } = await startSyncedStore();
+  const push = createDeferredHandler<ReturnType<typeof buildPushResponse>>();
+  const deletions = [{ type: 'item' as const, id: item.id }];
+  api.on('put', '/sync', push.handleRequest);
+  await store.dispatch(saveItem({ item }));
+  await push.requested;
+  jest
+    .spyOn(services.keyValueStorage, 'removeMany')
+    .mockRejectedValueOnce(new Error('Process terminated'));
+  push.respond(buildPushResponse({ deletions }));
+  await waitForSync(store);
+  api.on('put', '/sync', () => buildPushResponse({ deletions }));
+
+  const restarted = await restart();
+  await waitForSync(restarted.store);
+
+  expect(restarted.store.getState().inventory.item).toEqual({});
+});
+
 it('corrects an edit made on a fast clock before the first sync', async () => {
   const serverTime = '2024-03-01T11:00:00.000Z';
   const api = createFakeApi();

@@ -44,17 +44,20 @@ function applyPushResponse(
   const errorCodes = new Map(
     response.rejections.map(({ id, code }) => [id, code]),
   );
-  const processedRecords = pushedRecords.map(record => {
-    const errorCode = errorCodes.get(record.id);
-    return errorCode
-      ? markFailed(record, errorCode)
-      : { ...record, ...SYNCED_FIELDS };
-  });
   const { saved, removed } = mergeChangeSet(
     state,
     response,
     new Set(pushedRecords),
   );
+  // A deleted record stays `local` until it is removed, so an interruption repeats its push.
+  const processedRecords = pushedRecords
+    .filter(record => !removed?.includes(record))
+    .map(record => {
+      const errorCode = errorCodes.get(record.id);
+      return errorCode
+        ? markFailed(record, errorCode)
+        : { ...record, ...SYNCED_FIELDS };
+    });
   return { saved: [...processedRecords, ...saved], removed };
 }
 

@@ -1,3 +1,5 @@
+import cldr from 'cldr-core/supplemental/currencyData.json';
+
 import { MAX_MONEY_INTEGER_DIGITS } from './limits';
 
 /** A decimal string with at most 4 fraction digits, such as `1299.50`. */
@@ -90,6 +92,12 @@ function parseAmount(amountText: string, currency: string): ParseMoneyResult {
   return {
     amount: fraction ? `${integer}.${fraction.padEnd(2, '0')}` : `${integer}`,
   };
+}
+
+/** Withdrawn currencies count too, because a purchase can predate the withdrawal. */
+export function isCurrencyCode(text: string): boolean {
+  const { region } = cldr.supplemental.currencyData;
+  return Object.values(region).flat().flatMap(Object.keys).includes(text);
 }
 
 /** `currency` must be three capital letters. */

@@ -76,7 +76,9 @@ def test_currency_comes_from_the_file_before_the_default(cells, expected):
     assert preview_rows({"Name": "Cable", **cells}).items[0].currency == expected
 
 
-@pytest.mark.parametrize(("price", "currency"), [("€5", "GBP"), ("5", "pounds"), ("5", "yen")])
+@pytest.mark.parametrize(
+    ("price", "currency"), [("€5", "GBP"), ("5", "pounds"), ("5", "yen"), ("5", "GPB")]
+)
 def test_conflicting_or_unknown_currency_is_reported(price, currency):
     preview = preview_rows({"Name": "Cable", "Price": price, "Currency": currency})
 

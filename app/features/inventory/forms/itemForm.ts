@@ -8,6 +8,7 @@ import {
   MAX_LINE_LENGTH,
   MAX_TEXT_LENGTH,
 } from '@app/domain/limits';
+import { isCurrencyCode } from '@app/domain/money';
 import type { Item, LocalPhoto } from '@app/domain/records';
 import { trimToNull } from '@app/domain/text';
 import { i18n } from '@app/i18n';
@@ -28,7 +29,7 @@ const priceSchema = z
       .string()
       .trim()
       .toUpperCase()
-      .regex(/^[A-Z]{3}$/, t('itemForm.currencyInvalid')),
+      .refine(isCurrencyCode, t('itemForm.currencyInvalid')),
   })
   .transform(({ amount, currency }, context) => ({
     purchasePrice: parseOptionalMoney(amount, currency, context, 'amount'),

@@ -72,7 +72,8 @@ describe('fields', () => {
     ['Name', 'x'.repeat(81), /can have up to 80 characters/],
     ['Price', '12.345', /could be read two ways/],
     ['Price', '$20', /isn’t in GBP/],
-    ['Currency', 'pounds', /three-letter currency code/],
+    ['Currency', 'pounds', /isn’t a currency we know/],
+    ['Currency', 'GPB', /isn’t a currency we know/],
   ])('rejects an invalid %s', async (label, text, expectedMessage) => {
     await renderScreen(ItemFormScreen, editOptions);
     await fillField(label, text);
@@ -96,6 +97,7 @@ describe('fields', () => {
   it.each([
     ['Price', '£1,299.50', { purchasePrice: '1299.50' }],
     ['Currency', ' eur', { currency: 'EUR' }],
+    ['Currency', 'HRK', { currency: 'HRK' }],
     ['Name', '🚲'.repeat(80), { name: '🚲'.repeat(80) }],
   ])('parses a valid %s', async (label, text, expectedFields) => {
     const { store } = await renderScreen(ItemFormScreen, editOptions);

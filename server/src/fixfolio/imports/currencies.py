@@ -1,8 +1,11 @@
 import re
 
+from babel.numbers import list_currencies
+
 from fixfolio.imports.errors import CellError
 from fixfolio.imports.schemas import RowErrorCode
 
+ALL_CURRENCIES = list_currencies()
 # A symbol means the expected currency if that one uses it, and otherwise the first listed.
 CURRENCIES_BY_SYMBOL = {
     "£": ["GBP"],
@@ -22,14 +25,13 @@ _SYMBOL = "|".join(map(re.escape, CURRENCIES_BY_SYMBOL))
 _CODE = "|".join(COMMON_CURRENCIES)
 _CURRENCY_AFFIX = re.compile(rf"^(?:{_SYMBOL}|{_CODE})|(?:{_SYMBOL}|{_CODE})$")
 _CURRENCY_IN_LABEL = re.compile(rf"{_SYMBOL}|(?<![A-Z])(?:{_CODE})(?![A-Z])")
-_ANY_CODE = re.compile("[A-Z]{3}")
 
 
 def parse_currency(text: str, expected_currency: str) -> str:
     """Return the ISO 4217 code of a symbol or a code."""
     if currencies := CURRENCIES_BY_SYMBOL.get(text):
         return expected_currency if expected_currency in currencies else currencies[0]
-    if text.upper() in COMMON_CURRENCIES or _ANY_CODE.fullmatch(text):
+    if text.upper() in ALL_CURRENCIES:
         return text.upper()
     raise CellError(RowErrorCode.INVALID_CURRENCY)
 

@@ -30,6 +30,7 @@ def test_workbook_gives_the_same_items_as_csv():
         ("Mobile Phones", "phone"),
         ("LAPTOPS", "computer"),
         ("Bicycle", "bike"),
+        ("\uff30\uff23", "computer"),
         ("Fashion & leather", "fashion_leather"),
         ("game_console", "game_console"),
         ("Headphones", "other"),

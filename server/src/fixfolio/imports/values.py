@@ -1,6 +1,7 @@
 """Parsers of cells that hold one of a fixed set of values."""
 
 import re
+import unicodedata
 
 from fixfolio.core.schemas import Category
 from fixfolio.imports.errors import CellError
@@ -56,4 +57,4 @@ def parse_fix_priority(text: str) -> FixPriority:
 
 
 def _split_words(text: str) -> list[str]:
-    return re.findall("[a-z]+", text.casefold())
+    return re.findall("[a-z]+", unicodedata.normalize("NFKC", text).casefold())

@@ -20,6 +20,8 @@ async def test_account_includes_the_support_email(owner, settings):
         ("+44 (0)7400 123456", "+447400123456"),
         ("0044 7400-123-456", "+447400123456"),
         ("+353 85 012 3456", "+353850123456"),
+        ("020 7946 0123 ext. 12", "+442079460123;ext=12"),
+        ("+442079460123;ext=12", "+442079460123;ext=12"),
     ],
 )
 async def test_phone_is_stored_in_international_format(owner, phone, expected):

@@ -6,7 +6,7 @@ import {
   getWebsiteHost,
   getWebsiteUrl,
 } from '@app/domain/businesses';
-import { formatPhoneNumber } from '@app/domain/phoneNumbers';
+import { buildPhoneUrl, formatPhoneNumber } from '@app/domain/phoneNumbers';
 import type { Action } from '@app/ui';
 
 export interface ContactLink {
@@ -24,7 +24,8 @@ export function useContactLinks(business: Business): ContactLink[] {
 
   if (business.phone) {
     const value = formatPhoneNumber(business.phone);
-    const onPress = () => openLink(`tel:${business.phone}`, value);
+    const phoneUrl = buildPhoneUrl(business.phone);
+    const onPress = () => openLink(phoneUrl, value);
     links.push({
       label: t('phone'),
       value,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { buildMailUrl, useOpenLink } from '@app/components/links';
-import { formatPhoneNumber } from '@app/domain/phoneNumbers';
+import { buildPhoneUrl, formatPhoneNumber } from '@app/domain/phoneNumbers';
 import type { Thread } from '@app/domain/threads';
 import { ValueRow } from '@app/ui';
 
@@ -19,7 +19,9 @@ export function SharedContactRows({ thread }: { thread: Thread }) {
         <ValueRow
           label={t('phone')}
           value={formatPhoneNumber(sharedPhone)}
-          onPress={() => openLink(`tel:${sharedPhone}`, sharedPhone)}
+          onPress={() =>
+            openLink(buildPhoneUrl(sharedPhone), formatPhoneNumber(sharedPhone))
+          }
         />
       )}
       {sharedEmail !== null && (

@@ -1,3 +1,3 @@
 export { formatDay, formatTime } from './formatTimestamp';
-export { ItemThreadsCard } from './ItemThreadsCard';
 export { ThreadRow } from './ThreadRow';
+export { ThreadsCard } from './ThreadsCard';

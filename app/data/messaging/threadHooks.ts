@@ -42,13 +42,17 @@ export function useUnreadCount(): number {
 }
 
 /** The server's threads, merged with the requests that are still queued. */
-export function useThreadList({ unreadOnly, itemId }: ThreadFilter) {
+export function useThreadList({
+  unreadOnly,
+  itemId,
+  businessId,
+}: ThreadFilter) {
   const api = useApi();
   const user = useUser();
   const role = useRole();
   const queuedMessages = useAppSelector(selectQueuedMessages);
   const query = useInfiniteQuery(
-    getThreadListQuery(api, { unreadOnly, itemId }),
+    getThreadListQuery(api, { unreadOnly, itemId, businessId }),
   );
   const unfilteredQuery = useInfiniteQuery({
     ...getThreadListQuery(api),
@@ -59,11 +63,19 @@ export function useThreadList({ unreadOnly, itemId }: ThreadFilter) {
   const entries = useMemo(
     () =>
       buildThreadList(flattenThreadPages(pages), queuedMessages, user).filter(
-        ({ thread }) => matchesFilter(thread, { unreadOnly, itemId }, role),
+        ({ thread }) =>
+          matchesFilter(thread, { unreadOnly, itemId, businessId }, role),
       ),
-    [pages, queuedMessages, user, role, unreadOnly, itemId],
+    [pages, queuedMessages, user, role, unreadOnly, itemId, businessId],
   );
   return { entries, isLoaded: pages !== undefined, query };
+}
+
+/** Whether the owner or the business has blocked the other. A block covers all their threads. */
+export function useIsBusinessBlocked(businessId: string): boolean {
+  return useThreadList({ businessId }).entries.some(
+    ({ thread }) => thread.isBlockedByOwner || thread.isBlockedByBusiness,
+  );
 }
 
 /** While `isPending`, the request is queued and the server may not have the thread. */

@@ -66,11 +66,12 @@ export function buildThreadList(
 
 export function matchesFilter(
   thread: Thread,
-  { unreadOnly, itemId }: ThreadFilter,
+  { unreadOnly, itemId, businessId }: ThreadFilter,
   role: Role,
 ): boolean {
   return (
     (!unreadOnly || getUnreadCount(thread, role) > 0) &&
-    (!itemId || thread.itemId === itemId)
+    (!itemId || thread.itemId === itemId) &&
+    (!businessId || thread.businessId === businessId)
   );
 }

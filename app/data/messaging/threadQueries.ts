@@ -14,13 +14,14 @@ export type ThreadPages = InfiniteData<components['schemas']['ThreadPage']>;
 export interface ThreadFilter {
   unreadOnly?: boolean;
   itemId?: string;
+  businessId?: string;
 }
 
 export const threadKeys = {
   all: ['threads'] as const,
   lists: ['threads', 'list'] as const,
-  list: ({ unreadOnly = false, itemId }: ThreadFilter = {}) =>
-    [...threadKeys.lists, { unreadOnly, itemId }] as const,
+  list: ({ unreadOnly = false, itemId, businessId }: ThreadFilter = {}) =>
+    [...threadKeys.lists, { unreadOnly, itemId, businessId }] as const,
   details: ['threads', 'detail'] as const,
   detail: (threadId: string) => [...threadKeys.details, threadId] as const,
   unreadCount: ['threads', 'unreadCount'] as const,
@@ -52,7 +53,7 @@ export function getThreadListQuery(api: ApiClient, filter: ThreadFilter = {}) {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     // Offline, a filtered list is derived from the unfiltered one.
-    meta: { persist: !filter.unreadOnly && !filter.itemId },
+    meta: { persist: !Object.values(filter).some(Boolean) },
   });
 }
 

@@ -9,6 +9,7 @@ import { test } from '../../support/fixtures';
 import {
   attachPhotos,
   BUSINESS_LOGIN,
+  BUSINESS_NAME,
   createLaptopOwner,
   openComposeRequest,
   sendMessage,
@@ -84,6 +85,12 @@ test('long and blocked thread', async ({ openDevice }) => {
   await answerAlert(page, 'Block');
   await page.getByRole('button', { name: 'Unblock' }).waitFor();
   await captureScreen(page, 'messaging/thread-blocked');
+
+  await page.getByLabel(/back$/i).click();
+  await openTab(page, 'Find repair');
+  await pressButton(page, new RegExp(`^${BUSINESS_NAME}`));
+  await page.getByText(/this shop are blocked/).waitFor();
+  await captureScreen(page, 'businesses/profile-blocked');
 });
 
 test('thread whose messages are not cached', async ({ openDevice }) => {

@@ -45,6 +45,15 @@ async def test_item_filter_omits_threads_about_other_items(db, owner, business):
     assert await get_thread_ids(owner, itemId=item_id) == [str(expected_id)]
 
 
+@pytest.mark.usefixtures("thread_id")
+async def test_business_filter_omits_threads_with_other_businesses(db, owner, other_staff):
+    business_id = other_staff.user.business_id
+
+    expected_id = await create_thread(db, owner.user, business_id)
+
+    assert await get_thread_ids(owner, businessId=str(business_id)) == [str(expected_id)]
+
+
 async def test_pages_list_each_thread_once_when_timestamps_are_equal(db, owner, staff, business):
     thread_ids = await insert_threads(db, owner.user, business.id, THREAD_PAGE_SIZE + 1)
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CATEGORY_ICONS, getCategoryLabel } from '@app/components/categories';
@@ -14,13 +15,18 @@ import { LocationCard } from './LocationCard';
 interface BusinessDetailsProps {
   business: Business;
   distanceKm?: number;
+  isBlocked?: boolean;
   onMessagePress: () => void;
+  /** Rendered below the description. */
+  children?: ReactNode;
 }
 
 export function BusinessDetails({
   business,
   distanceKm,
+  isBlocked = false,
   onMessagePress,
+  children,
 }: BusinessDetailsProps) {
   const { t } = useTranslation('businesses');
   const contactLinks = useContactLinks(business);
@@ -31,6 +37,7 @@ export function BusinessDetails({
       <ContactActions
         business={business}
         contactLinks={contactLinks}
+        isBlocked={isBlocked}
         onMessagePress={onMessagePress}
       />
       {business.description !== '' && (
@@ -38,6 +45,7 @@ export function BusinessDetails({
           <TextRow text={business.description} />
         </Card>
       )}
+      {children}
       <Card title={t('profile.categories')}>
         {business.categories.map(category => (
           <Row

@@ -8,6 +8,7 @@ import type { ContactLink } from '../hooks/useContactLinks';
 interface ContactActionsProps {
   business: Business;
   contactLinks: ContactLink[];
+  isBlocked: boolean;
   onMessagePress: () => void;
 }
 
@@ -15,10 +16,14 @@ interface ContactActionsProps {
 export function ContactActions({
   business,
   contactLinks,
+  isBlocked,
   onMessagePress,
 }: ContactActionsProps) {
   const { t } = useTranslation('businesses', { keyPrefix: 'profile' });
 
+  if (isBlocked) {
+    return <Banner icon="cancel" message={t('blocked')} />;
+  }
   if (business.acceptsMessages) {
     return (
       <Section>

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Business } from '@app/domain/businesses';
+import type { Thread } from '@app/domain/threads';
 import { buildBusiness } from '@test/factories/businesses';
+import { buildThread } from '@test/factories/messaging';
 import { buildUser } from '@test/factories/records';
 import { createFakeApi, FakeApiError } from '@test/fakeApi';
 import { pressButton, pressControl } from '@test/interactions';
@@ -12,9 +14,10 @@ import { BusinessProfileScreen } from './BusinessProfileScreen';
 const UNSTAFFED = { hasStaff: false, acceptsMessages: false };
 const params = { businessId: 'business-1', distanceKm: 2.24 };
 
-function renderProfile(overrides?: Partial<Business>) {
+function renderProfile(overrides?: Partial<Business>, threads: Thread[] = []) {
   const api = createFakeApi();
   api.on('get', '/businesses/{business_id}', () => buildBusiness(overrides));
+  api.on('get', '/threads', () => ({ threads, nextCursor: null }));
   const user = buildUser({ supportEmail: 'help@example.com' });
   return renderScreen(BusinessProfileScreen, { api, params, user });
 }
@@ -73,6 +76,31 @@ it.each([
   expect(
     screen.queryByRole('button', { name: 'Message' }),
   ).not.toBeOnTheScreen();
+});
+
+it.each(['isBlockedByOwner', 'isBlockedByBusiness'])(
+  'replaces Message with the reason when a thread %s',
+  async field => {
+    const thread = buildThread({
+      businessId: params.businessId,
+      [field]: true,
+    });
+
+    await renderProfile({}, [thread]);
+
+    expect(await screen.findByText(/this shop are blocked/)).toBeOnTheScreen();
+    expect(
+      screen.queryByRole('button', { name: 'Message' }),
+    ).not.toBeOnTheScreen();
+  },
+);
+
+it('lists the threads with the business', async () => {
+  await renderProfile({}, [buildThread({ businessId: params.businessId })]);
+
+  expect(
+    await screen.findByRole('button', { name: /Road bike/ }),
+  ).toBeOnTheScreen();
 });
 
 it('drafts an e-mail to support to claim an unstaffed business', async () => {

@@ -1,4 +1,6 @@
+import { ThreadsCard } from '@app/components/threads';
 import { useBusiness } from '@app/data/businesses';
+import { useIsBusinessBlocked } from '@app/data/messaging';
 import type { ScreenProps } from '@app/routes';
 import { ScrollScreen } from '@app/ui';
 
@@ -10,7 +12,9 @@ export function BusinessProfileScreen({
   route,
 }: ScreenProps<'BusinessProfile'>) {
   const { distanceKm, ...requestContext } = route.params;
-  const query = useBusiness(requestContext.businessId);
+  const { businessId } = requestContext;
+  const query = useBusiness(businessId);
+  const isBlocked = useIsBusinessBlocked(businessId);
 
   return (
     <ScrollScreen title="">
@@ -19,10 +23,13 @@ export function BusinessProfileScreen({
           <BusinessDetails
             business={business}
             distanceKm={distanceKm}
+            isBlocked={isBlocked}
             onMessagePress={() =>
               navigation.navigate('ComposeRequest', requestContext)
             }
-          />
+          >
+            <ThreadsCard filter={{ businessId }} />
+          </BusinessDetails>
         )}
       </BusinessQueryView>
     </ScrollScreen>

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ItemThreadsCard } from '@app/components/threads';
+import { ThreadsCard } from '@app/components/threads';
 import { useItem, useItemPhotos } from '@app/data/inventory';
 import type { ScreenProps } from '@app/routes';
 import {
@@ -73,7 +73,7 @@ export function ItemDetailScreen({
       </Section>
       <WarrantiesCard itemId={itemId} />
       <RepairsCard item={item} />
-      <ItemThreadsCard itemId={itemId} />
+      <ThreadsCard filter={{ itemId }} />
       <ItemFieldsCard item={item} />
     </ScrollScreen>
   );

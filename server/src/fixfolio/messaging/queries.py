@@ -83,6 +83,8 @@ async def list_threads(
         statement = statement.where(participant.side.has_unread)
     if query.item_id is not None:
         statement = statement.where(Thread.item_id == query.item_id)
+    if query.business_id is not None:
+        statement = statement.where(Thread.business_id == query.business_id)
     if query.cursor is not None:
         position = decode_cursor(query.cursor, ThreadPosition)
         statement = statement.where(

@@ -56,6 +56,7 @@ class ThreadQuery(ApiModel):
     cursor: str | None = None
     unread_only: bool = False
     item_id: UUID | None = None
+    business_id: UUID | None = None
 
 
 class MessageQuery(ApiModel):

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useThreadList } from '@app/data/messaging';
+import { type ThreadFilter, useThreadList } from '@app/data/messaging';
 import { ButtonRow, Card } from '@app/ui';
 
 import { ThreadRow } from './ThreadRow';
 
-/** Renders nothing for an item without threads. */
-export function ItemThreadsCard({ itemId }: { itemId: string }) {
+/** Renders nothing when no thread matches `filter`. */
+export function ThreadsCard({ filter }: { filter: ThreadFilter }) {
   const { t } = useTranslation('messaging');
-  const { entries, query } = useThreadList({ itemId });
+  const { entries, query } = useThreadList(filter);
 
   if (entries.length === 0) {
     return null;

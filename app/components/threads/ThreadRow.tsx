@@ -87,7 +87,6 @@ export function ThreadRow({ entry }: { entry: ThreadListEntry }) {
         <View style={styles.line}>
           <Text
             variant="rowTitle"
-            numberOfLines={2}
             style={[styles.text, isUnread && styles.unreadTitle]}
           >
             {title}

@@ -1,5 +1,8 @@
+import { truncateText } from '@app/domain/text';
 import type { Message, Role, Thread } from '@app/domain/threads';
 import { i18n } from '@app/i18n';
+
+const MAX_TITLE_PART_LENGTH = 30;
 
 const t = i18n.getFixedT(null, 'messaging');
 
@@ -10,12 +13,17 @@ export function getParticipantName(thread: Thread, role: Role): string {
     : (thread.ownerName ?? t('customer'));
 }
 
-/** The end can be truncated, so an owner sees the business first and a business sees the item first. */
+function abbreviateTitlePart(text: string): string {
+  const prefix = truncateText(text, MAX_TITLE_PART_LENGTH);
+  return prefix === text ? text : `${prefix.trimEnd()}…`;
+}
+
+/** An owner sees the business first, and a business the item. Neither part can displace the other. */
 export function formatThreadTitle(thread: Thread, role: Role): string {
   const name = getParticipantName(thread, role);
-  const itemName = thread.itemSnapshot?.name;
+  const itemName = thread.itemSnapshot?.name ?? '';
   const parts = role === 'owner' ? [name, itemName] : [itemName, name];
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).map(abbreviateTitlePart).join(' · ');
 }
 
 export function formatMessagePreview({

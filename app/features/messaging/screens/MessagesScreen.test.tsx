@@ -66,6 +66,18 @@ it('calls an owner without a name Customer', async () => {
   expect(await screen.findByText('Road bike · Customer')).toBeOnTheScreen();
 });
 
+it('abbreviates a long item name before the name of the owner', async () => {
+  const itemSnapshot = { ...buildThread().itemSnapshot, name: 'x'.repeat(80) };
+  const threads = [buildThread({ itemSnapshot, ownerName: 'Sam' })];
+
+  await renderScreen(
+    MessagesScreen,
+    await startFakeMessaging({ user: { role: 'business' }, threads }),
+  );
+
+  expect(await screen.findByText(`${'x'.repeat(30)}… · Sam`)).toBeOnTheScreen();
+});
+
 it('updates the row when a message arrives', async () => {
   const messaging = await startFakeMessaging();
   await renderScreen(MessagesScreen, messaging);

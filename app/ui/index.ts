@@ -5,7 +5,7 @@ export { CountBadge } from './Badge/CountBadge';
 export { Banner } from './Banner/Banner';
 export { ErrorBanner } from './Banner/ErrorBanner';
 export { type Action, Button } from './Button/Button';
-export { Card } from './Card/Card';
+export { Card, type CardProps } from './Card/Card';
 export { CardCell } from './Card/CardCell';
 export { Chip } from './Chip/Chip';
 export { ChipRow } from './Chip/ChipRow';

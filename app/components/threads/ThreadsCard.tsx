@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { type ThreadFilter, useThreadList } from '@app/data/messaging';
-import { ButtonRow, Card } from '@app/ui';
+import { ButtonRow, Card, type CardProps } from '@app/ui';
 
 import { ThreadRow } from './ThreadRow';
 
+interface ThreadsCardProps extends Pick<CardProps, 'titleSize'> {
+  filter: ThreadFilter;
+}
+
 /** Renders nothing when no thread matches `filter`. */
-export function ThreadsCard({ filter }: { filter: ThreadFilter }) {
+export function ThreadsCard({ filter, titleSize }: ThreadsCardProps) {
   const { t } = useTranslation('messaging');
   const { entries, query } = useThreadList(filter);
 
@@ -14,7 +18,7 @@ export function ThreadsCard({ filter }: { filter: ThreadFilter }) {
     return null;
   }
   return (
-    <Card title={t('list.title.owner')} titleSize="large">
+    <Card title={t('list.title.owner')} titleSize={titleSize}>
       {entries.map(entry => (
         <ThreadRow key={entry.thread.id} entry={entry} />
       ))}

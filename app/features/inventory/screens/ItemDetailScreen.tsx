@@ -73,7 +73,7 @@ export function ItemDetailScreen({
       </Section>
       <WarrantiesCard itemId={itemId} />
       <RepairsCard item={item} />
-      <ThreadsCard filter={{ itemId }} />
+      <ThreadsCard filter={{ itemId }} titleSize="large" />
       <ItemFieldsCard item={item} />
     </ScrollScreen>
   );

@@ -9,13 +9,12 @@ import { useAppDispatch } from '@app/data/hooks';
 import type { ImportPreview } from '@app/data/imports';
 import { importItems } from '@app/data/inventory';
 import {
+  ButtonRow,
   CancelButton,
   CardCell,
   ErrorBanner,
   HeaderButton,
   ListScreen,
-  ProgressBar,
-  Section,
   SectionHeader,
   useSnackbar,
 } from '@app/ui';
@@ -24,6 +23,7 @@ import {
   type PreviewEntry,
   usePreviewEntries,
 } from '../hooks/usePreviewEntries';
+import { ImportProgressRow } from './ImportProgressRow';
 import { ImportSummary } from './ImportSummary';
 import { RejectedRow } from './RejectedRow';
 
@@ -87,17 +87,17 @@ export function ImportPreviewList({
       ListHeaderComponent={
         <>
           {error && <ErrorBanner message={getErrorMessage(error)} />}
-          {isPending && (
-            <Section>
-              <ProgressBar label={t('progress')} progress={progress} />
-            </Section>
-          )}
           <ImportSummary
             fileName={fileName}
             preview={preview}
             newItemCount={newItemCount}
-            onPickFile={onPickFile}
-          />
+          >
+            {isPending ? (
+              <ImportProgressRow progress={progress} />
+            ) : (
+              <ButtonRow label={t('pickAnotherFile')} onPress={onPickFile} />
+            )}
+          </ImportSummary>
         </>
       }
     />

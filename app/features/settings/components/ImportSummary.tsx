@@ -1,20 +1,22 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportPreview } from '@app/data/imports';
-import { ButtonRow, Card, Row } from '@app/ui';
+import { Card, Row } from '@app/ui';
 
 interface ImportSummaryProps {
   fileName: string;
   preview: ImportPreview;
   newItemCount: number;
-  onPickFile: () => void;
+  /** The last row of the card. */
+  children: ReactNode;
 }
 
 export function ImportSummary({
   fileName,
   preview: { items, ignoredColumns, ignoredSheets },
   newItemCount,
-  onPickFile,
+  children,
 }: ImportSummaryProps) {
   const { t } = useTranslation('settings', { keyPrefix: 'import' });
   const duplicateCount = items.length - newItemCount;
@@ -36,7 +38,7 @@ export function ImportSummary({
         icon="file-table-outline"
         iconColor="green"
       />
-      <ButtonRow label={t('pickAnotherFile')} onPress={onPickFile} />
+      {children}
     </Card>
   );
 }

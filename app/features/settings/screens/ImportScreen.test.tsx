@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectInventoryRecords } from '@app/data/inventory/selectors';
+import { createDeferredHandler } from '@test/deferredHandler';
 import { buildItem } from '@test/factories/records';
 import { respondWithError } from '@test/fakeApi';
 import { pressButton } from '@test/interactions';
@@ -44,6 +45,24 @@ it('saves the previewed items on Import', async () => {
   expect(selectInventoryRecords(store.getState())).toMatchObject([
     { name: 'Kettle' },
   ]);
+});
+
+it('replaces the file button with the progress while it saves', async () => {
+  const { services } = await renderWithPickedFile(() => buildPreview());
+  const write = createDeferredHandler<void>();
+  jest
+    .spyOn(services.keyValueStorage, 'setMany')
+    .mockImplementation(write.handleRequest);
+
+  await pressButton('Import');
+
+  expect(
+    await screen.findByRole('progressbar', { name: 'Importing' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Choose another file')).not.toBeOnTheScreen();
+  // A pending mutation would keep Jest from exiting.
+  write.respond();
+  await screen.findByText('Imported 1 item.');
 });
 
 it('shows a rejected row with its column and value', async () => {

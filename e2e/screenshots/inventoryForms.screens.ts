@@ -111,3 +111,18 @@ test('new repair', async ({ openDevice }) => {
   await scrollToHeading(page, 'Repairs');
   await captureScreen(page, 'inventory/detail-unsynced-repair');
 });
+
+test('item that cannot be stored', async ({ openDevice }) => {
+  const page = await openDevice({ login: 'owner' });
+  await pressButton(page, /^Laptop/);
+  await pressButton(page, 'Edit');
+  await fillField(page, 'Name', 'Work laptop');
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Storage is full', 'QuotaExceededError');
+    };
+  });
+  await pressButton(page, 'Save');
+  await page.getByText(/Free up some space/).waitFor();
+  await captureScreen(page, 'inventory/item-form-storage-full');
+});

@@ -88,6 +88,29 @@ test('import', async ({ openDevice }) => {
   await captureScreen(page, 'settings/import-parsing');
 });
 
+test('import in progress', async ({ openDevice }) => {
+  const page = await openDevice({ login: (await createOwner()).email });
+  const names = Array.from({ length: 600 }, (_, index) => `Book ${index + 1}`);
+  await pressButton(page, 'Import from a file');
+  await pickCsvFile(page, ['Name', ...names]);
+  await page.getByText('Ready to add').waitFor();
+  // Only the two storage transactions of the first batch report completion.
+  await page.evaluate(() => {
+    let transactionCount = 0;
+    Object.defineProperty(IDBTransaction.prototype, 'oncomplete', {
+      set(listener) {
+        transactionCount += 1;
+        if (transactionCount <= 2) {
+          this.addEventListener('complete', listener);
+        }
+      },
+    });
+  });
+  await pressButton(page, 'Import');
+  await page.getByRole('progressbar', { name: 'Importing' }).waitFor();
+  await captureScreen(page, 'settings/import-saving');
+});
+
 test('export', async ({ openDevice }) => {
   const page = await openDevice({ login: 'owner' });
   await openTab(page, 'Settings');

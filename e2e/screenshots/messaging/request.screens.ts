@@ -1,5 +1,11 @@
 import { createOwner } from '../../support/accounts';
-import { fillField, pressButton } from '../../support/actions';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  selectSheetAction,
+} from '../../support/actions';
+import { searchByPostcode } from '../../support/businesses';
 import { test } from '../../support/fixtures';
 import {
   attachPhotos,
@@ -51,10 +57,11 @@ test('request about an item with a long name', async ({ openDevice }) => {
 
   await sendRequest(page, 'The hinge is cracked');
   const businessPage = await openDevice({ login: BUSINESS_LOGIN });
-  await businessPage.getByText(LONG_ITEM_NAME).waitFor();
+  const row = businessPage.getByRole('button', { name: /^Convertible laptop/ });
+  await row.waitFor();
   await captureScreen(businessPage, 'messaging/inbox-long-name');
 
-  await businessPage.getByText(LONG_ITEM_NAME).click();
+  await row.click();
   await businessPage.getByLabel('Customer: The hinge').waitFor();
   await captureScreen(businessPage, 'messaging/thread-long-name');
 });
@@ -75,6 +82,26 @@ test('unsent request', async ({ openDevice }) => {
   await page.context().setOffline(false);
   await page.getByRole('progressbar', { name: 'Uploading' }).waitFor();
   await captureScreen(page, 'messaging/request-uploading');
+});
+
+test('request that loads an earlier one', async ({ openDevice }) => {
+  const owner = await createLaptopOwner();
+  const firstPage = await openDevice({ login: owner.email });
+  await openComposeRequest(firstPage);
+  await sendRequest(firstPage, 'The hinge is cracked');
+  await firstPage.getByText(/· Sent$/).waitFor();
+
+  const page = await openDevice();
+  await page.route(/\/messages/, () => {});
+  await page.goto(`${process.env.PREVIEW_URL}/?login=${owner.email}`);
+  await searchByPostcode(page, 'sw1a1aa', 'Computers');
+  await openTab(page, 'Messages');
+  await pressButton(page, /· Laptop/);
+  await pressButton(page, 'Conversation options');
+  await selectSheetAction(page, 'Ask another shop');
+  await pressButton(page, /^Lambeth Logic Boards/);
+  await pressButton(page, 'Message');
+  await captureScreen(page, 'messaging/compose-loading');
 });
 
 test('refused request', async ({ openDevice }) => {

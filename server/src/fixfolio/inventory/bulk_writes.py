@@ -9,7 +9,7 @@ from functools import cache
 from pydantic import BaseModel
 from pydantic_core import to_json
 from sqlalchemy import Text, Uuid, bindparam, cast, column, func, select
-from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
+from sqlalchemy.dialects.postgresql import JSON, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fixfolio.inventory.models import RecordModel, RevisionedModel, SyncState, Tombstone
@@ -51,7 +51,7 @@ def _build_insert(model: type[RevisionedModel]) -> Insert:
         if table_column.name not in SERVER_COLUMN_NAMES
     ]
     json_rows = (
-        func.jsonb_to_recordset(cast(bindparam("rows_json", type_=Text), JSONB))
+        func.json_to_recordset(cast(bindparam("rows_json", type_=Text), JSON))
         .table_valued(*json_columns)
         .render_derived(with_types=True)
     )
